@@ -1,0 +1,50 @@
+import { UserFacingError } from "@/lib/errors"
+import { newId } from "@/lib/ids"
+import { put, remove, update, type Action } from "@/lib/records/changes"
+import type { Note } from "@/lib/records/schemas/note"
+
+import { lengthProblem, type NoteText } from "./limits"
+
+export function newNote(now: Date, fields: Partial<Note>): Note {
+  const stamp = now.toISOString()
+  return {
+    id: newId(),
+    title: "",
+    body: "",
+    pinned: false,
+    locked: false,
+    createdAt: stamp,
+    updatedAt: stamp,
+    ...fields,
+  }
+}
+
+export function isBlank({ title, body }: NoteText): boolean {
+  return !/\S/.test(title) && !/\S/.test(body)
+}
+
+/** Unchanged text changes nothing, and blank text starts no note. */
+export function saveNoteText(id: string, text: NoteText): Action {
+  return ({ notes }, now) => {
+    const problem = lengthProblem(text)
+    if (problem) throw new UserFacingError(problem)
+    const note = notes.get(id)
+    if (note ? note.title === text.title && note.body === text.body : isBlank(text)) return []
+    return [put("notes", newNote(now, { ...note, ...text, id, updatedAt: now.toISOString() }))]
+  }
+}
+
+export function discardIfBlank(id: string): Action {
+  return ({ notes }) => {
+    const note = notes.get(id)
+    return note && isBlank(note) ? [remove("notes", id)] : []
+  }
+}
+
+export function setNotePinned(id: string, pinned: boolean): Action {
+  return records => update(records, "notes", id, { pinned })
+}
+
+export function deleteNote(id: string): Action {
+  return () => [remove("notes", id)]
+}

@@ -1,0 +1,10 @@
+import type { CollectionName } from "./collections"
+
+/** What the owner calls each collection. */
+export const collectionLabels: Record<CollectionName, string> = {
+  notes: "Notes",
+  tasks: "Tasks",
+  accounts: "Accounts",
+  categories: "Categories",
+  transactions: "Transactions",
+}

@@ -1,0 +1,38 @@
+import { z } from "zod"
+
+import { MAX_AMOUNT_MINOR } from "@/lib/money/amount"
+
+import { amountField, dayField, decimalsField, hueField, idField } from "./fields"
+
+export const accountSchema = z.object({
+  id: idField,
+  name: z.string(),
+  openingBalance: z.int().min(-MAX_AMOUNT_MINOR).max(MAX_AMOUNT_MINOR),
+  decimals: decimalsField,
+})
+
+export const categorySchema = z.object({
+  id: idField,
+  name: z.string(),
+  type: z.enum(["income", "expense"]),
+  builtIn: z.boolean(),
+  icon: z.string(),
+  hue: hueField,
+  hidden: z.boolean(),
+})
+
+export const transactionSchema = z.object({
+  id: idField,
+  type: z.enum(["income", "expense", "transfer"]),
+  amountMinor: amountField,
+  decimals: decimalsField,
+  categoryId: idField.nullable(),
+  accountId: idField,
+  toAccountId: idField.nullable(),
+  date: dayField,
+  note: z.string(),
+})
+
+export type Account = z.infer<typeof accountSchema>
+export type Category = z.infer<typeof categorySchema>
+export type Transaction = z.infer<typeof transactionSchema>

@@ -1,0 +1,89 @@
+import { joinLists } from "@/lib/lists"
+
+export interface Identified {
+  readonly id: string
+}
+
+export interface Page<Item> {
+  readonly records: readonly Item[]
+  /** The length of the page as JSON. */
+  readonly length: number
+}
+
+/** For each id, every page position it has had. It only grows, so all snapshots can share it. */
+type Positions = Map<string, readonly number[]>
+
+/** What a table shares with every snapshot edited from it. */
+interface Lineage {
+  positions?: Positions
+}
+
+/**
+ * One collection, immutable and split into the same pages as in storage. An edit shares every
+ * page it didn't touch, so work cached per page (see `views.ts`) is redone for one page only.
+ */
+export class Table<Item extends Identified> {
+  readonly pages: readonly Page<Item>[]
+  readonly size: number
+  readonly lineage: Lineage
+  private joined: readonly Item[] | undefined
+
+  constructor(pages: readonly Page<Item>[] = [], lineage: Lineage = {}) {
+    this.pages = pages
+    this.size = pages.reduce((count, page) => count + page.records.length, 0)
+    this.lineage = lineage
+  }
+
+  /** Every record, oldest addition first. */
+  all(): readonly Item[] {
+    return (this.joined ??= joinLists(this.pages.map(page => page.records)))
+  }
+
+  get(id: string | null | undefined): Item | undefined {
+    return id ? this.locate(id)?.record : undefined
+  }
+
+  locate(id: string): { record: Item; position: number } | undefined {
+    const positions = this.index().get(id)
+    if (!positions) return undefined
+    for (const position of positions) {
+      const record = position < this.pages.length && recordsById(this.pages[position]).get(id)
+      if (record) return { record, position }
+    }
+    return undefined
+  }
+
+  /** The next snapshot. `arrivals` lists, by position, the records that are new to a page. */
+  withPages(pages: readonly Page<Item>[], arrivals: Map<number, readonly Item[]>): Table<Item> {
+    const positions = this.index()
+    arrivals.forEach((records, position) => remember(positions, records, position))
+    return new Table(pages, this.lineage)
+  }
+
+  private index(): Positions {
+    if (this.lineage.positions) return this.lineage.positions
+    const positions: Positions = new Map()
+    this.pages.forEach((page, position) => remember(positions, page.records, position))
+    return (this.lineage.positions = positions)
+  }
+}
+
+function remember(positions: Positions, records: readonly Identified[], position: number): void {
+  const onlyHere = [position]
+  for (const { id } of records) {
+    const earlier = positions.get(id)
+    if (!earlier) positions.set(id, onlyHere)
+    else if (!earlier.includes(position)) positions.set(id, [position, ...earlier])
+  }
+}
+
+const pageLookups = new WeakMap<Page<Identified>, Map<string, Identified>>()
+
+function recordsById<Item extends Identified>(page: Page<Item>): Map<string, Item> {
+  let lookup = pageLookups.get(page)
+  if (!lookup) {
+    lookup = new Map(page.records.map(record => [record.id, record]))
+    pageLookups.set(page, lookup)
+  }
+  return lookup as Map<string, Item>
+}
