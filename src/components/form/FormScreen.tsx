@@ -1,0 +1,32 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import type { ButtonProps } from "@/components/ui/Button"
+import { RaisedButton } from "@/components/ui/RaisedButton"
+import { Screen, type ScreenProps } from "@/components/ui/Screen"
+
+// Keeps the focused field and its error above the pinned button.
+const FOCUS_CLEARANCE = 130
+
+interface Props extends ScreenProps {
+  mainAction: ButtonProps
+}
+
+/** A screen of fields, with its main button pinned above the keyboard. */
+export function FormScreen({ mainAction, children, ...screen }: Props): ReactElement {
+  const insets = useSafeAreaInsets()
+  return (
+    <Screen {...screen}>
+      <KeyboardAwareScrollView bottomOffset={FOCUS_CLEARANCE} keyboardShouldPersistTaps="handled">
+        <View className="gap-4 px-4 pb-6 pt-1">{children}</View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View className="bg-background px-4 pb-3 pt-2">
+          <RaisedButton {...mainAction} />
+        </View>
+      </KeyboardStickyView>
+    </Screen>
+  )
+}

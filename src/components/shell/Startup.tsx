@@ -1,0 +1,43 @@
+import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular"
+import { Figtree_500Medium } from "@expo-google-fonts/figtree/500Medium"
+import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold"
+import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold"
+import { useFonts } from "expo-font"
+import { Fragment, useEffect, type ReactElement, type ReactNode } from "react"
+
+import { useRecordStore, useStoreState } from "@/hooks/useRecords"
+import { useServices } from "@/hooks/useServices"
+
+import { Overlays } from "./Overlays"
+import { UnreadableData } from "./UnreadableData"
+
+const fonts = {
+  FigtreeRegular: Figtree_400Regular,
+  FigtreeMedium: Figtree_500Medium,
+  FigtreeSemiBold: Figtree_600SemiBold,
+  FigtreeBold: Figtree_700Bold,
+}
+
+/** Keeps the splash up until fonts and records are read. Its children start afresh after a restore. */
+export function Startup({ children }: { children: ReactNode }): ReactElement | null {
+  const { system } = useServices()
+  const store = useRecordStore()
+  const isOpen = useStoreState(state => state.records !== null)
+  const problem = useStoreState(state => state.problem)
+  const generation = useStoreState(state => state.generation)
+  const [hasFonts, fontError] = useFonts(fonts)
+  const isReady = (hasFonts || fontError !== null) && (isOpen || problem !== null)
+
+  useEffect(() => void store.open(), [store])
+  useEffect(() => {
+    if (isReady) system.hideSplash()
+  }, [isReady, system])
+
+  if (!isReady) return null
+  if (!problem) return <Fragment key={generation}>{children}</Fragment>
+  return (
+    <Overlays>
+      <UnreadableData problem={problem} />
+    </Overlays>
+  )
+}

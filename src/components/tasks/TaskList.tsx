@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from "react"
+
+import { FoldHeading } from "@/components/ui/FoldHeading"
+import { List } from "@/components/ui/List"
+import { SectionHeading } from "@/components/ui/SectionHeading"
+import { Text } from "@/components/ui/Text"
+import { useNow } from "@/hooks/useNow"
+import { useRecords } from "@/hooks/useRecords"
+import type { Task } from "@/lib/records/schemas/task"
+import { groupTasks, taskGroupNames, type TaskGroup } from "@/lib/tasks/groups"
+
+import { TaskRow } from "./TaskRow"
+
+/** A task, or without one, its group's heading. */
+interface Line {
+  id: string
+  group: TaskGroup
+  task?: Task
+}
+
+export function TaskList({ whenEmpty }: { whenEmpty: ReactElement }): ReactElement {
+  const groups = groupTasks(
+    useRecords(records => records.tasks),
+    useNow()
+  )
+  const [isDoneOpen, setIsDoneOpen] = useState(false)
+  const lines = taskGroupNames
+    .filter(group => groups[group].length > 0)
+    .flatMap((group): Line[] => {
+      const shown = group === "Done" && !isDoneOpen ? [] : groups[group]
+      return [{ id: group, group }, ...shown.map(task => ({ id: task.id, group, task }))]
+    })
+
+  function renderLine({ item: { group, task } }: { item: Line }): ReactElement {
+    if (task) return <TaskRow task={task} group={group} />
+    const count = groups[group].length
+    if (group === "Done")
+      return (
+        <FoldHeading
+          title={group}
+          count={count}
+          isOpen={isDoneOpen}
+          onToggle={() => setIsDoneOpen(!isDoneOpen)}
+        />
+      )
+    return (
+      <SectionHeading title={group} isUrgent={group === "Overdue"}>
+        <Text variant="caption">{count}</Text>
+      </SectionHeading>
+    )
+  }
+
+  return (
+    <List
+      data={lines}
+      getItemType={line => (line.task ? "task" : "heading")}
+      renderItem={renderLine}
+      ListEmptyComponent={whenEmpty}
+    />
+  )
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native"
+import CalendarDays from "lucide-react-native/icons/calendar-days"
+import type { ReactElement } from "react"
+import { Pressable, View } from "react-native"
+
+import { Checkbox } from "@/components/ui/Checkbox"
+import { classes } from "@/components/ui/classes"
+import { Icon } from "@/components/ui/Icon"
+import { Text } from "@/components/ui/Text"
+import { useCommit } from "@/hooks/useCommit"
+import { useDateFormat } from "@/hooks/useRegion"
+import type { Task } from "@/lib/records/schemas/task"
+import { setTaskDone } from "@/lib/tasks/actions"
+import type { TaskGroup } from "@/lib/tasks/groups"
+
+export function TaskRow({ task, group }: { task: Task; group: TaskGroup }): ReactElement {
+  const navigation = useNavigation()
+  const commit = useCommit()
+  const format = useDateFormat()
+  const { id, title, notes, done, dueDate, dueTime } = task
+  const isOverdue = group === "Overdue"
+  // Under the heading Today, the date alone says nothing new.
+  const due = dueDate && (dueTime || group !== "Today") ? format.dayAndTime(dueDate, dueTime) : null
+  return (
+    <View className="flex-row items-start border-b border-border pl-1.5">
+      <View className="py-1">
+        <Checkbox
+          label={title}
+          checked={done}
+          onChange={isDone =>
+            commit(setTaskDone(id, isDone), { undo: isDone ? "Task done" : "Task reopened" })
+          }
+        />
+      </View>
+      <Pressable
+        role="button"
+        className="min-h-[52px] flex-1 gap-0.5 pb-3 pl-1 pr-4 pt-[15px] active:opacity-60"
+        onPress={() => navigation.navigate("TaskForm", { id })}
+      >
+        <Text
+          numberOfLines={3}
+          className={classes("font-medium", done && "text-muted-foreground line-through")}
+        >
+          {title}
+        </Text>
+        {notes ? (
+          <Text variant="caption" numberOfLines={1}>
+            {notes}
+          </Text>
+        ) : null}
+        {due ? (
+          <View className="flex-row items-center gap-1.5">
+            <Icon
+              icon={CalendarDays}
+              size={14}
+              color={isOverdue ? "red-ink" : "muted-foreground"}
+            />
+            <Text variant="caption" className={classes("shrink", isOverdue && "text-red-ink")}>
+              {due}
+            </Text>
+          </View>
+        ) : null}
+      </Pressable>
+    </View>
+  )
+}

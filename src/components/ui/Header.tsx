@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native"
+import ArrowLeft from "lucide-react-native/icons/arrow-left"
+import Menu from "lucide-react-native/icons/menu"
+import { useContext, type ReactElement, type ReactNode } from "react"
+import { View } from "react-native"
+
+import { InTabsContext, useDrawer } from "@/hooks/useDrawer"
+
+import { IconButton } from "./IconButton"
+import { Text } from "./Text"
+
+export interface HeaderProps {
+  /** Text, or a control that takes the title's place. */
+  title: string | ReactElement
+  /** One or two icon buttons. */
+  actions?: ReactNode
+}
+
+export function Header({ title, actions }: HeaderProps): ReactElement {
+  return (
+    <View className="min-h-14 flex-row items-center gap-1 px-1.5">
+      <LeadingButton />
+      <View className="flex-1">
+        {typeof title === "string" ? (
+          <Text role="heading" variant="title" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </View>
+      <View className="flex-row items-center">{actions}</View>
+    </View>
+  )
+}
+
+function LeadingButton(): ReactElement {
+  const navigation = useNavigation()
+  const drawer = useDrawer()
+  const isTab = useContext(InTabsContext)
+  if (!isTab)
+    return (
+      <IconButton
+        icon={ArrowLeft}
+        label="Back"
+        onPress={() => navigation.isFocused() && navigation.goBack()}
+      />
+    )
+  return drawer.isPermanent ? (
+    <View className="w-1.5" />
+  ) : (
+    <IconButton icon={Menu} label="Menu" onPress={drawer.open} />
+  )
+}

@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from "react"
+import { ScrollView, View } from "react-native"
+
+import { FLOATING_BUTTON_ROOM } from "./Screen"
+
+/** The scrolling body of a screen that is neither a long list nor a form. */
+export function Scroll({
+  className,
+  children,
+}: {
+  className?: string
+  children: ReactNode
+}): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_ROOM }}
+    >
+      <View className={className}>{children}</View>
+    </ScrollView>
+  )
+}

@@ -1,0 +1,21 @@
+import { messageFor, UserFacingError } from "@/lib/errors"
+
+import { showError } from "./notices"
+import { useServices } from "./useServices"
+
+export type Attempt = (work: () => Promise<unknown>, whenFailed: string) => Promise<boolean>
+
+/** Runs work that can fail, shows the owner why if it does, and says whether it succeeded. */
+export function useAttempt(): Attempt {
+  const { telemetry } = useServices()
+  return async (work, whenFailed) => {
+    try {
+      await work()
+      return true
+    } catch (error) {
+      if (!(error instanceof UserFacingError)) telemetry.recordError(error)
+      showError(messageFor(error, whenFailed))
+      return false
+    }
+  }
+}

@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import type { ComponentType, ReactElement } from "react"
+
+import { CrashBoundary } from "@/components/shell/CrashBoundary"
+
+import { pushedRoutes } from "./routes"
+import { Tabs } from "./Tabs"
+
+const Native = createNativeStackNavigator()
+
+// Opening another record pushes a new screen instead of reusing the open one and its draft.
+const recordIdOf = ({ params }: { params?: { id?: string } }): string | undefined => params?.id
+
+export function Stack(): ReactElement {
+  return (
+    <Native.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children, navigation, route }) => (
+        <CrashBoundary onBack={route.name === "Tabs" ? undefined : navigation.goBack}>
+          {children}
+        </CrashBoundary>
+      )}
+    >
+      <Native.Screen name="Tabs" component={Tabs} />
+      {Object.entries(pushedRoutes).map(([name, getScreen]) => (
+        <Native.Screen
+          key={name}
+          name={name}
+          getId={recordIdOf}
+          getComponent={getScreen as () => ComponentType}
+        />
+      ))}
+    </Native.Navigator>
+  )
+}

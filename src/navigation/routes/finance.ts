@@ -1,0 +1,5 @@
+import { TransactionFormScreen } from "@/screens/finance/TransactionFormScreen"
+
+export const financeRoutes = {
+  TransactionForm: () => TransactionFormScreen,
+}

@@ -1,0 +1,7 @@
+import { NoteEditorScreen } from "@/screens/notes/NoteEditorScreen"
+import { NotesScreen } from "@/screens/notes/NotesScreen"
+
+export const noteRoutes = {
+  Notes: () => NotesScreen,
+  NoteEditor: () => NoteEditorScreen,
+}

@@ -1,0 +1,5 @@
+import { TaskFormScreen } from "@/screens/tasks/TaskFormScreen"
+
+export const planningRoutes = {
+  TaskForm: () => TaskFormScreen,
+}
