@@ -1,0 +1,3 @@
+const path = require("node:path")
+
+module.exports = require("../scripts/metro.cjs")(__dirname, [path.resolve(__dirname, "..")])

@@ -1,0 +1,41 @@
+import dayjs from "dayjs"
+
+import { newNote } from "@/lib/notes/actions"
+import { put } from "@/lib/records/changes"
+
+import type { AddSample } from "."
+
+const NOTES: [hoursAgo: number, title: string, body: string][] = [
+  [
+    70,
+    "Weekend in the hills",
+    "Train leaves at 7:40, platform 3.\nPack the rain shell, a flask and the small camera.",
+  ],
+  [
+    1,
+    "Lemon rice",
+    "Fry mustard seeds, peanuts and curry leaves. Add turmeric and cold rice, then the juice of one lemon off the heat.",
+  ],
+  [
+    20,
+    "Team catch-up",
+    "The launch moves to the 24th. Draft the release notes and check the pricing page.",
+  ],
+  [50, "Flat measurements", "Living room window 142 × 160 cm\nAlcove 88 cm wide, 35 cm deep"],
+  [200, "Gift ideas", "A pour-over kettle, wool socks, tickets for the spring concert."],
+  [900, "", "Bike lock is at the north entrance, second rack"],
+]
+
+export const addSampleNotes: AddSample = store =>
+  store.commit((_, now) =>
+    NOTES.map(([hoursAgo, title, body], index) =>
+      put(
+        "notes",
+        newNote(dayjs(now).subtract(hoursAgo, "hour").toDate(), {
+          title,
+          body,
+          pinned: index === 0,
+        })
+      )
+    )
+  )
