@@ -55,6 +55,8 @@ const iconBarrel = {
 
 module.exports = [
   ...expo,
+  // Libraries such as fast-check and papaparse are documented with their default import.
+  { rules: { "import/no-named-as-default-member": "off" } },
   {
     ignores: [
       "**/dist/**",

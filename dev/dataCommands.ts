@@ -20,6 +20,7 @@ export function addDataCommands(services: Services): void {
 
   async function uninstall(): Promise<void> {
     await database.clear()
+    for (const folder of ["documents", "cache"]) await services.files.remove(folder)
   }
 
   async function loadSample(): Promise<void> {

@@ -2,7 +2,11 @@ import type { Services } from "@/lib/services"
 
 import { addDataCommands } from "./dataCommands"
 import { clock } from "./standIns/clock"
+import { cryptography } from "./standIns/cryptography"
 import { DatePicker } from "./standIns/DatePicker"
+import { filePicker, files } from "./standIns/files"
+import { printer } from "./standIns/printer"
+import { createReminderServices } from "./standIns/reminders"
 import { sharing } from "./standIns/sharing"
 import { storage } from "./standIns/storage"
 import { backButton, foreground, haptics, system } from "./standIns/system"
@@ -12,11 +16,16 @@ import { addCommand, exposeControls } from "./workbench/controls"
 export function createBrowserServices(): Services {
   const telemetry = createCollectedTelemetry()
   const services: Services = {
+    ...createReminderServices(),
     backButton,
     clock,
+    cryptography,
     DatePicker,
+    filePicker,
+    files,
     foreground,
     haptics,
+    printer,
     sharing,
     storage,
     system,

@@ -1,16 +1,23 @@
+import type { Cryptography } from "./crypto"
 import type { DatePicker } from "./datePicker"
+import type { FilePicker, Files } from "./files"
+import type { ReminderServices } from "./reminders"
+import type { Printer, Sharing } from "./sharing"
 import type { KeyValueStorage } from "./storage"
 import type { BackButton, Clock, Foreground, Haptics, System } from "./system"
-import type { Sharing } from "./sharing"
 import type { Telemetry } from "./telemetry"
 
 /** Everything that differs between a phone, a browser and a test. An entry point hands it in. */
-export interface Services {
+export interface Services extends ReminderServices {
   backButton: BackButton
   clock: Clock
+  cryptography: Cryptography
   DatePicker: DatePicker
+  filePicker: FilePicker
+  files: Files
   foreground: Foreground
   haptics: Haptics
+  printer: Printer
   sharing: Sharing
   storage: KeyValueStorage
   system: System

@@ -1,0 +1,19 @@
+import { newId } from "@/lib/ids"
+import type { Files, NamedFile } from "@/lib/services/files"
+
+import { safeFileName } from "./names"
+import { writeFile, type WriteBytes } from "./streams"
+
+export const OUTGOING_FOLDER = "cache/outgoing"
+
+/** Writes a file for a viewer, share sheet or folder, under the name that the other side sees. */
+export async function writeOutgoing(
+  files: Files,
+  { name, mimeType }: Omit<NamedFile, "path">,
+  produce: (write: WriteBytes) => Promise<void>
+): Promise<NamedFile> {
+  const safeName = safeFileName(name)
+  const path = `${OUTGOING_FOLDER}/${newId()}/${safeName}`
+  await writeFile(files, path, produce)
+  return { path, name: safeName, mimeType }
+}
