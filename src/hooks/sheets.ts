@@ -33,6 +33,8 @@ export function openSheet<Answer>(
   return new Promise(resolve => {
     const id = newId()
     const close: CloseSheet<Answer> = answer => {
+      if (!useSheets.getState().sheets.some(sheet => sheet.id === id && !sheet.isLeaving)) return
+      Keyboard.dismiss()
       useSheets.setState(({ sheets }) => ({
         sheets: sheets.map(sheet => (sheet.id === id ? { ...sheet, isLeaving: true } : sheet)),
       }))

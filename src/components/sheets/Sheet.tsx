@@ -59,6 +59,7 @@ export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): R
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
               className="px-4"
+              pointerEvents={isLeaving ? "none" : "auto"}
               style={{ paddingBottom: insets.bottom + 16 }}
               onAccessibilityEscape={dismiss}
             >

@@ -1,6 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
 import type { LucideIcon } from "lucide-react-native"
+import Bell from "lucide-react-native/icons/bell"
+import Calculator from "lucide-react-native/icons/calculator"
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big"
+import FolderLock from "lucide-react-native/icons/folder-lock"
 import NotebookPen from "lucide-react-native/icons/notebook-pen"
 import Wallet from "lucide-react-native/icons/wallet"
 
@@ -10,7 +13,10 @@ import type { Hue } from "@/lib/hues"
 export const modules = {
   Notes: { icon: NotebookPen, hue: "orange" },
   Tasks: { icon: CircleCheckBig, hue: "blue" },
+  Reminders: { icon: Bell, hue: "pink" },
+  Vault: { icon: FolderLock, hue: "violet" },
   Finance: { icon: Wallet, hue: "green" },
+  Calculators: { icon: Calculator, hue: "teal" },
 } satisfies Record<string, { icon: LucideIcon; hue: Hue }>
 
 export type ModuleName = keyof typeof modules

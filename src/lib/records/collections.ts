@@ -5,7 +5,16 @@ import type { Settings } from "./schemas/settings"
 import type { Table } from "./table"
 
 /** The one list that storage, backup and restore go by. */
-export const collectionNames = ["notes", "tasks", "accounts", "categories", "transactions"] as const
+export const collectionNames = [
+  "notes",
+  "tasks",
+  "reminders",
+  "vaultDocs",
+  "accounts",
+  "categories",
+  "transactions",
+  "budgets",
+] as const
 
 export type CollectionName = (typeof collectionNames)[number]
 export type RecordOf<Name extends CollectionName> = z.infer<(typeof recordSchemas)[Name]>

@@ -4,7 +4,10 @@ import type { CollectionName } from "./collections"
 export const collectionLabels: Record<CollectionName, string> = {
   notes: "Notes",
   tasks: "Tasks",
+  reminders: "Reminders",
+  vaultDocs: "Documents",
   accounts: "Accounts",
   categories: "Categories",
   transactions: "Transactions",
+  budgets: "Budgets",
 }

@@ -1,17 +1,21 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 
 import type { TabParams } from "../Tabs"
+import { calculatorRoutes } from "./calculators"
 import { financeRoutes } from "./finance"
 import { noteRoutes } from "./notes"
 import { planningRoutes } from "./planning"
 import { settingsRoutes } from "./settings"
+import { vaultRoutes } from "./vault"
 
 /** The screens pushed over the tabs. Each is behind a function, so it loads when first opened. */
 export const pushedRoutes = {
+  ...calculatorRoutes,
   ...financeRoutes,
   ...noteRoutes,
   ...planningRoutes,
   ...settingsRoutes,
+  ...vaultRoutes,
 }
 
 type Pushed = typeof pushedRoutes

@@ -1,5 +1,7 @@
+import { RemindersScreen } from "@/screens/reminders/RemindersScreen"
 import { TaskFormScreen } from "@/screens/tasks/TaskFormScreen"
 
 export const planningRoutes = {
+  Reminders: () => RemindersScreen,
   TaskForm: () => TaskFormScreen,
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 
+import { CountryCard } from "@/components/settings/CountryCard"
 import { ThemeCard } from "@/components/settings/ThemeCard"
 import { Screen } from "@/components/ui/Screen"
 import { Scroll } from "@/components/ui/Scroll"
@@ -8,6 +9,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings" hue="blue">
       <Scroll className="gap-5 px-4 pt-1">
+        <CountryCard />
         <ThemeCard />
       </Scroll>
     </Screen>

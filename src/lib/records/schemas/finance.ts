@@ -33,6 +33,14 @@ export const transactionSchema = z.object({
   note: z.string(),
 })
 
+export const budgetSchema = z.object({
+  id: idField,
+  month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/),
+  categoryId: idField.nullable(),
+  limitMinor: amountField,
+  decimals: decimalsField,
+})
+
 export type Account = z.infer<typeof accountSchema>
 export type Category = z.infer<typeof categorySchema>
 export type Transaction = z.infer<typeof transactionSchema>

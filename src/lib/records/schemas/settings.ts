@@ -1,5 +1,6 @@
 import { z } from "zod"
 
+import { calculatorSettings } from "./calculatorSettings"
 import { decimalsField } from "./fields"
 
 /** The defaults are those of a fresh install. */
@@ -8,6 +9,7 @@ export const settingsSchema = z.object({
   currencyCode: z.string().length(3),
   currencyDecimals: decimalsField,
   theme: z.enum(["system", "light", "dark"]).default("system"),
+  ...calculatorSettings,
 })
 
 export type Settings = z.infer<typeof settingsSchema>

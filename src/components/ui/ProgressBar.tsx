@@ -1,0 +1,32 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { useColors, useHue } from "@/hooks/useColors"
+import type { Hue } from "@/lib/hues"
+
+import { classes } from "./classes"
+
+interface Props {
+  label: string
+  percent: number
+  hue?: Hue
+  className?: string
+}
+
+export function ProgressBar({ label, percent, hue, className }: Props): ReactElement {
+  const backgroundColor = useColors()[`${useHue(hue)}-fill`]
+  const filled = Math.max(0, Math.min(100, Math.round(percent)))
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={filled}
+      className={classes("h-2 overflow-hidden rounded-full bg-border", className)}
+    >
+      <View className="h-full rounded-full" style={{ width: `${filled}%`, backgroundColor }} />
+    </View>
+  )
+}

@@ -1,0 +1,2 @@
+/** What the calculators remember. */
+export const calculatorSettings = {}

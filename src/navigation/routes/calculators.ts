@@ -1,0 +1,5 @@
+import { CalculatorsScreen } from "@/screens/calculators/CalculatorsScreen"
+
+export const calculatorRoutes = {
+  Calculators: () => CalculatorsScreen,
+}

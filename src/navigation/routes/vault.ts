@@ -1,0 +1,5 @@
+import { VaultScreen } from "@/screens/vault/VaultScreen"
+
+export const vaultRoutes = {
+  Vault: () => VaultScreen,
+}
