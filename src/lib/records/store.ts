@@ -13,6 +13,7 @@ import {
   type Records,
 } from "./collections"
 import { PAGE_PREFIX, type Layout } from "./head"
+import { withLinkedChanges } from "./links"
 import { loadRecords, type OpenProblem } from "./load"
 import { discardKeys, saveRecords } from "./save"
 import { startingRecords } from "./starting"
@@ -104,7 +105,7 @@ export function createRecordStore({
       throw new UserFacingError("Your data is being replaced. Try again in a moment.")
     await enqueue(async () => {
       const before = records()
-      const changes = await action(before, clock.now())
+      const changes = withLinkedChanges(before, await action(before, clock.now()))
       if (changes.length === 0) return
       const undo = options.undo ? { label: options.undo, changes: invert(before, changes) } : null
       const applied = applyChanges(before, changes)

@@ -1,0 +1,87 @@
+import { UserFacingError } from "@/lib/errors"
+import { groupBy } from "@/lib/lists"
+
+import type { Change, RecordChange } from "./changes"
+import { mapCollections, type CollectionName, type RecordOf, type Records } from "./collections"
+import { collectionLabels } from "./labels"
+import type { Edits } from "./paging"
+import type { Identified } from "./table"
+
+export type Link = {
+  [Holder in CollectionName]: {
+    from: Holder
+    /** Holds the target's id, or null. */
+    field: keyof RecordOf<Holder> & string
+    to: CollectionName
+    /** Deleting the target clears the field, deletes the holder too, or is refused. */
+    onDelete: "clear" | "delete" | "refuse"
+  }
+}[CollectionName]
+
+/** Every reference between records. A field that is listed twice points into either collection. */
+export const links: readonly Link[] = [
+  { from: "tasks", field: "reminderId", to: "reminders", onDelete: "clear" },
+  { from: "reminders", field: "linkedId", to: "tasks", onDelete: "delete" },
+  { from: "reminders", field: "linkedId", to: "transactions", onDelete: "clear" },
+  { from: "transactions", field: "accountId", to: "accounts", onDelete: "refuse" },
+  { from: "transactions", field: "toAccountId", to: "accounts", onDelete: "refuse" },
+  { from: "transactions", field: "categoryId", to: "categories", onDelete: "clear" },
+  { from: "budgets", field: "categoryId", to: "categories", onDelete: "delete" },
+]
+
+type Holder = Identified & Record<string, unknown>
+
+const isRemoval = (change: Change): change is RecordChange =>
+  change.collection !== "settings" && change.record === null
+
+/** The changes, and after them whatever keeps their deletions from leaving a dangling reference. */
+export function withLinkedChanges(records: Records, changes: Change[]): Change[] {
+  if (!changes.some(isRemoval)) return changes
+
+  const edits = mapCollections((): Edits<Holder> => new Map())
+  for (const change of changes) {
+    if (change.collection !== "settings") edits[change.collection].set(change.id, change.record)
+  }
+  const all = [...changes]
+  let removals = changes
+    .filter(isRemoval)
+    .filter(({ collection, id }) => !edits[collection].get(id))
+  while (removals.length > 0) {
+    const followed = all.length
+    groupBy(removals, removal => removal.collection).forEach((removed, collection) => {
+      const ids = new Set<unknown>(removed.map(removal => removal.id))
+      for (const link of links.filter(({ to }) => to === collection)) {
+        const pointsAtRemoved = (holder: Holder): boolean => ids.has(holder[link.field])
+        for (const holder of matching(
+          records[link.from].all(),
+          edits[link.from],
+          pointsAtRemoved
+        )) {
+          const record = released(holder, link)
+          edits[link.from].set(holder.id, record)
+          all.push({ collection: link.from, id: holder.id, record } as RecordChange)
+        }
+      }
+    })
+    removals = all.slice(followed).filter(isRemoval)
+  }
+  return all
+}
+
+/** The records that match once the edits are made. */
+function matching(
+  stored: readonly Holder[],
+  edits: Edits<Holder>,
+  matches: (holder: Holder) => boolean
+): Holder[] {
+  const found = stored.filter(holder => matches(holder) && !edits.has(holder.id))
+  edits.forEach(holder => holder && matches(holder) && found.push(holder))
+  return found
+}
+
+function released(holder: Holder, { from, field, onDelete }: Link): Holder | null {
+  if (onDelete === "refuse") {
+    throw new UserFacingError(`${collectionLabels[from]} still use this, so it can’t be deleted.`)
+  }
+  return onDelete === "clear" ? { ...holder, [field]: null } : null
+}
