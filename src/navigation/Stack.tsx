@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ComponentType, ReactElement } from "react"
 
+import { ReminderDelivery } from "@/components/reminders/ReminderDelivery"
 import { CrashBoundary } from "@/components/shell/CrashBoundary"
 
 import { pushedRoutes } from "./routes"
@@ -13,23 +14,25 @@ const recordIdOf = ({ params }: { params?: { id?: string } }): string | undefine
 
 export function Stack(): ReactElement {
   return (
-    <Native.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children, navigation, route }) => (
-        <CrashBoundary onBack={route.name === "Tabs" ? undefined : navigation.goBack}>
-          {children}
-        </CrashBoundary>
-      )}
-    >
-      <Native.Screen name="Tabs" component={Tabs} />
-      {Object.entries(pushedRoutes).map(([name, getScreen]) => (
-        <Native.Screen
-          key={name}
-          name={name}
-          getId={recordIdOf}
-          getComponent={getScreen as () => ComponentType}
-        />
-      ))}
-    </Native.Navigator>
+    <ReminderDelivery>
+      <Native.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, navigation, route }) => (
+          <CrashBoundary onBack={route.name === "Tabs" ? undefined : navigation.goBack}>
+            {children}
+          </CrashBoundary>
+        )}
+      >
+        <Native.Screen name="Tabs" component={Tabs} />
+        {Object.entries(pushedRoutes).map(([name, getScreen]) => (
+          <Native.Screen
+            key={name}
+            name={name}
+            getId={recordIdOf}
+            getComponent={getScreen as () => ComponentType}
+          />
+        ))}
+      </Native.Navigator>
+    </ReminderDelivery>
   )
 }

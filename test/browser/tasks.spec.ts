@@ -57,3 +57,35 @@ test("a task is edited and deleted from its form", async ({ app, page }) => {
   await app.tap("Delete")
   await expect(app.heading("No tasks yet")).toBeVisible()
 })
+
+test("the add row stays open for the next task, and keeps one it couldn’t save", async ({
+  app,
+  page,
+}) => {
+  await app.openTab("Tasks")
+  const row = app.field("Add a task")
+  await row.fill("Buy stamps")
+  await row.press("Enter")
+  await expect(app.checkbox("Buy stamps")).toBeVisible()
+  await app.choice("Tomorrow").click()
+  await page.keyboard.type("Post it\n")
+  await expect(app.checkbox("Post it")).toBeVisible()
+  await app.set("failWrites", true)
+  await page.keyboard.type("Rest\n")
+  await expect(app.text("Couldn’t save")).toBeVisible()
+  await expect(row).toHaveValue("Rest")
+  expect(await app.stored("tasks")).toMatchObject([{ dueDate: null }, { dueDate: "2027-03-11" }])
+})
+
+test("a missed weekly task is moved to today, and ticking it brings the next", async ({ app }) => {
+  await startTask(app, "Put the bins out")
+  await app.choice("Weekly").click()
+  await app.tap("Save")
+  await expect(app.heading("Today")).toBeVisible()
+  await app.run("setClock", "2027-04-02T10:00")
+  await app.tap("Move to today")
+  await expect(app.heading("Today")).toBeVisible()
+  await app.checkbox("Put the bins out").click()
+  await expect(app.button(/^Put the bins out Wed, Apr 7 Weekly/)).toBeVisible()
+  await expect(app.button("Done 1")).toBeVisible()
+})

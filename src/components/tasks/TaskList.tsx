@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react"
 
+import { DeliveryBanner } from "@/components/reminders/DeliveryBanner"
 import { FoldHeading } from "@/components/ui/FoldHeading"
 import { List } from "@/components/ui/List"
 import { SectionHeading } from "@/components/ui/SectionHeading"
@@ -8,7 +9,9 @@ import { useNow } from "@/hooks/useNow"
 import { useRecords } from "@/hooks/useRecords"
 import type { Task } from "@/lib/records/schemas/task"
 import { groupTasks, taskGroupNames, type TaskGroup } from "@/lib/tasks/groups"
+import { hasUpcomingTaskReminder } from "@/lib/tasks/reminder"
 
+import { OverdueHeading } from "./OverdueHeading"
 import { TaskRow } from "./TaskRow"
 
 /** A task, or without one, its group's heading. */
@@ -23,6 +26,7 @@ export function TaskList({ whenEmpty }: { whenEmpty: ReactElement }): ReactEleme
     useRecords(records => records.tasks),
     useNow()
   )
+  const expectsRing = useRecords(({ reminders }) => hasUpcomingTaskReminder(reminders))
   const [isDoneOpen, setIsDoneOpen] = useState(false)
   const lines = taskGroupNames
     .filter(group => groups[group].length > 0)
@@ -34,6 +38,7 @@ export function TaskList({ whenEmpty }: { whenEmpty: ReactElement }): ReactEleme
   function renderLine({ item: { group, task } }: { item: Line }): ReactElement {
     if (task) return <TaskRow task={task} group={group} />
     const count = groups[group].length
+    if (group === "Overdue") return <OverdueHeading count={count} />
     if (group === "Done")
       return (
         <FoldHeading
@@ -44,7 +49,7 @@ export function TaskList({ whenEmpty }: { whenEmpty: ReactElement }): ReactEleme
         />
       )
     return (
-      <SectionHeading title={group} isUrgent={group === "Overdue"}>
+      <SectionHeading title={group}>
         <Text variant="caption">{count}</Text>
       </SectionHeading>
     )
@@ -55,6 +60,8 @@ export function TaskList({ whenEmpty }: { whenEmpty: ReactElement }): ReactEleme
       data={lines}
       getItemType={line => (line.task ? "task" : "heading")}
       renderItem={renderLine}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={expectsRing ? <DeliveryBanner className="mx-4 mt-3" /> : null}
       ListEmptyComponent={whenEmpty}
     />
   )

@@ -1,15 +1,20 @@
 import { useNavigation } from "@react-navigation/native"
+import Bell from "lucide-react-native/icons/bell"
 import CalendarDays from "lucide-react-native/icons/calendar-days"
+import RepeatIcon from "lucide-react-native/icons/repeat"
 import type { ReactElement } from "react"
 import { Pressable, View } from "react-native"
 
+import { Fact, Facts } from "@/components/reminders/Facts"
 import { Checkbox } from "@/components/ui/Checkbox"
 import { classes } from "@/components/ui/classes"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { useCommit } from "@/hooks/useCommit"
+import { useRecords } from "@/hooks/useRecords"
 import { useDateFormat } from "@/hooks/useRegion"
 import type { Task } from "@/lib/records/schemas/task"
+import { repeatLabels } from "@/lib/reminders/labels"
 import { setTaskDone } from "@/lib/tasks/actions"
 import type { TaskGroup } from "@/lib/tasks/groups"
 
@@ -17,8 +22,8 @@ export function TaskRow({ task, group }: { task: Task; group: TaskGroup }): Reac
   const navigation = useNavigation()
   const commit = useCommit()
   const format = useDateFormat()
-  const { id, title, notes, done, dueDate, dueTime } = task
-  const isOverdue = group === "Overdue"
+  const { id, title, notes, done, dueDate, dueTime, repeat, reminderId } = task
+  const willRing = useRecords(({ reminders }) => reminders.get(reminderId)?.status === "scheduled")
   // Under the heading Today, the date alone says nothing new.
   const due = dueDate && (dueTime || group !== "Today") ? format.dayAndTime(dueDate, dueTime) : null
   return (
@@ -48,18 +53,15 @@ export function TaskRow({ task, group }: { task: Task; group: TaskGroup }): Reac
             {notes}
           </Text>
         ) : null}
-        {due ? (
-          <View className="flex-row items-center gap-1.5">
-            <Icon
-              icon={CalendarDays}
-              size={14}
-              color={isOverdue ? "red-ink" : "muted-foreground"}
-            />
-            <Text variant="caption" className={classes("shrink", isOverdue && "text-red-ink")}>
-              {due}
-            </Text>
-          </View>
-        ) : null}
+        <Facts>
+          {due !== null && <Fact icon={CalendarDays} text={due} isUrgent={group === "Overdue"} />}
+          {repeat !== "none" && <Fact icon={RepeatIcon} text={repeatLabels[repeat]} />}
+          {willRing && (
+            <View role="img" aria-label="With a reminder" className="min-h-5 justify-center">
+              <Icon icon={Bell} size={14} color="muted-foreground" />
+            </View>
+          )}
+        </Facts>
       </Pressable>
     </View>
   )

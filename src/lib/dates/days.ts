@@ -2,6 +2,10 @@ import dayjs from "dayjs"
 
 // Days (`YYYY-MM-DD`), months (`YYYY-MM`) and times (`HH:mm`) are wall-clock strings.
 
+export const MINUTE_MS = 60_000
+export const HOUR_MS = 60 * MINUTE_MS
+export const DAY_MS = 24 * HOUR_MS
+
 export function dayOf(instant: Date | string): string {
   return dayjs(instant).format("YYYY-MM-DD")
 }
@@ -14,9 +18,22 @@ export function monthOf(day: string): string {
   return day.slice(0, 7)
 }
 
-/** The instant of a wall-clock time in the current time zone. */
+/**
+ * The instant of a wall-clock time in the current time zone. A time that a clock change skips comes
+ * that much later, and one that it repeats is taken the first time.
+ */
 export function instantAt(day: string, time: string): Date {
-  return dayjs(`${day}T${time}`).toDate()
+  const [year, month, date] = day.split("-")
+  return new Date(+year, +month - 1, +date, +time.slice(0, 2), +time.slice(3, 5))
+}
+
+/** A day and a time together: `YYYY-MM-DDTHH:mm`. */
+export function wallClockOf(instant: Date | string): string {
+  return dayjs(instant).format("YYYY-MM-DDTHH:mm")
+}
+
+export function splitWallClock(wallClock: string): [day: string, time: string] {
+  return [wallClock.slice(0, 10), wallClock.slice(11, 16)]
 }
 
 // Arithmetic starts from noon, which no clock change skips.

@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { MoneyCard } from "@/components/finance/MoneyCard"
+import { NextReminders } from "@/components/reminders/NextReminders"
 import { DamageBanner } from "@/components/shell/DamageBanner"
 import { moduleNames, modules, useOpenModule } from "@/components/shell/modules"
 import { TodayTasks } from "@/components/tasks/TodayTasks"
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactElement {
           <MoneyCard />
         </View>
         <TodayTasks />
+        <NextReminders />
       </Scroll>
     </Screen>
   )

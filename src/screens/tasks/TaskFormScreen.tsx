@@ -9,30 +9,44 @@ import { Field } from "@/components/form/Field"
 import { FormScreen } from "@/components/form/FormScreen"
 import { TextField } from "@/components/form/TextField"
 import { useDiscardGuard } from "@/components/form/useDiscardGuard"
+import { useFieldChanges } from "@/components/form/useFieldChanges"
+import { RepeatField } from "@/components/reminders/RepeatField"
 import { modules } from "@/components/shell/modules"
+import { TaskReminderField } from "@/components/tasks/TaskReminderField"
 import { ChipRow } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
 import { useCommit } from "@/hooks/useCommit"
 import { useToday } from "@/hooks/useNow"
 import { useRecordStore } from "@/hooks/useRecords"
+import { useServices } from "@/hooks/useServices"
 import { newId } from "@/lib/ids"
+import type { PlanDraft } from "@/lib/reminders/actions"
 import { deleteTask, saveTask } from "@/lib/tasks/actions"
-import { taskFormSchema } from "@/lib/tasks/form"
+import { draftTask, taskFields, taskFormSchema, withoutDueDate } from "@/lib/tasks/form"
 
-const AS_EDIT = { shouldDirty: true }
-
-export function TaskFormScreen({ route }: StaticScreenProps<{ id?: string }>): ReactElement {
+export function TaskFormScreen({
+  route: { params },
+}: StaticScreenProps<{ id?: string; draft?: PlanDraft }>): ReactElement {
   const store = useRecordStore()
   const commit = useCommit()
   const today = useToday()
+  const { clock } = useServices()
   // The id is fixed for the life of the form, so saving twice makes one record.
-  const [id] = useState(() => route.params.id ?? newId())
+  const [id] = useState(() => params.id ?? newId())
   const [existing] = useState(() => store.records().tasks.get(id))
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(taskFormSchema),
-    defaultValues: existing ?? { title: "", notes: "", dueDate: null, dueTime: null },
+  const [saved] = useState(() => existing && taskFields(existing, store.records()))
+  const initial = saved ?? draftTask(params.draft ?? {}, today)
+  const isDone = existing?.done ?? false
+  const form = useForm({
+    resolver: zodResolver(taskFormSchema(saved, isDone, clock)),
+    defaultValues: initial,
   })
-  const [dueDate, dueTime] = useWatch({ control, name: ["dueDate", "dueTime"] })
+  const { control, handleSubmit, formState } = form
+  const [dueDate, dueTime, repeat, reminder] = useWatch({
+    control,
+    name: ["dueDate", "dueTime", "repeat", "reminder"],
+  })
+  const change = useFieldChanges(form)
   const leave = useDiscardGuard(formState.isDirty)
 
   const save = handleSubmit(async fields => {
@@ -40,10 +54,6 @@ export function TaskFormScreen({ route }: StaticScreenProps<{ id?: string }>): R
   })
   async function deleteThisTask(): Promise<void> {
     if (await commit(deleteTask(id), { undo: "Task deleted" })) leave()
-  }
-  function setDue(day: string | null, time: string | null): void {
-    setValue("dueDate", day, AS_EDIT)
-    setValue("dueTime", day && time, AS_EDIT)
   }
 
   return (
@@ -72,17 +82,29 @@ export function TaskFormScreen({ route }: StaticScreenProps<{ id?: string }>): R
             mode="date"
             value={dueDate}
             clearLabel="No date"
-            onChange={day => setDue(day, dueTime)}
+            onChange={day => change(day ? { dueDate: day } : withoutDueDate(reminder))}
           />
           <DateChip
             title="Time"
             mode="time"
             value={dueTime}
             clearLabel="No time"
-            onChange={time => setDue(dueDate ?? today, time)}
+            onChange={time => change({ dueDate: dueDate ?? today, dueTime: time })}
           />
         </ChipRow>
       </Field>
+      <TaskReminderField
+        due={{ dueDate, dueTime, reminder }}
+        error={formState.errors.reminder?.message}
+        onChange={chosen => change({ reminder: chosen })}
+      />
+      {!isDone && (
+        <RepeatField
+          value={repeat}
+          offersYearly={initial.repeat === "yearly"}
+          onChange={chosen => change({ dueDate: dueDate ?? today, repeat: chosen })}
+        />
+      )}
       <TextField control={control} name="notes" label="Notes" multiline />
     </FormScreen>
   )

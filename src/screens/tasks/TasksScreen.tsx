@@ -3,6 +3,7 @@ import Plus from "lucide-react-native/icons/plus"
 import type { ReactElement } from "react"
 
 import { modules } from "@/components/shell/modules"
+import { AddTaskRow } from "@/components/tasks/AddTaskRow"
 import { TaskList } from "@/components/tasks/TaskList"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
@@ -17,6 +18,7 @@ export function TasksScreen(): ReactElement {
       hue={modules.Tasks.hue}
       mainAction={{ label: "New task", icon: Plus, onPress: add }}
     >
+      <AddTaskRow />
       <TaskList
         whenEmpty={
           <EmptyState

@@ -1,0 +1,49 @@
+import AlarmClock from "lucide-react-native/icons/alarm-clock"
+import Check from "lucide-react-native/icons/check"
+import RepeatIcon from "lucide-react-native/icons/repeat"
+import type { ReactElement } from "react"
+import { Pressable, View } from "react-native"
+
+import { classes } from "@/components/ui/classes"
+import { IconBadge } from "@/components/ui/Icon"
+import { Text } from "@/components/ui/Text"
+import { useOpenReminder } from "@/hooks/reminders/useOpenReminder"
+import { useDateFormat } from "@/hooks/useRegion"
+import type { Reminder } from "@/lib/records/schemas/reminder"
+import { kindLabels, repeatLabels } from "@/lib/reminders/labels"
+import { ringTime } from "@/lib/reminders/timing"
+
+import { Fact, Facts } from "./Facts"
+import { kindLooks } from "./kindLooks"
+
+export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
+  const openReminder = useOpenReminder()
+  const format = useDateFormat()
+  const { title, kind, repeat, status, snoozedUntil } = reminder
+  const { icon, hue } = kindLooks[kind]
+  const isPast = status !== "scheduled"
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={`${kindLabels[kind]} reminder`}
+      className="min-h-14 flex-row items-center gap-3 border-b border-border px-4 py-2.5 active:bg-muted"
+      onPress={() => openReminder(reminder)}
+    >
+      <IconBadge icon={icon} hue={isPast ? "slate" : hue} />
+      <View className="flex-1">
+        <Text
+          numberOfLines={2}
+          className={classes("font-medium", isPast && "text-muted-foreground")}
+        >
+          {title}
+        </Text>
+        <Facts>
+          <Fact text={format.instant(ringTime(reminder))} />
+          {snoozedUntil !== null && <Fact icon={AlarmClock} text="Snoozed" />}
+          {repeat !== "none" && <Fact icon={RepeatIcon} text={repeatLabels[repeat]} />}
+          {status === "cancelled" && <Fact icon={Check} text="Task done" />}
+        </Facts>
+      </View>
+    </Pressable>
+  )
+}

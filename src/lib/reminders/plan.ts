@@ -1,0 +1,101 @@
+import { findUnsteadyTimes } from "@/lib/dates/clockChanges"
+import { dayOf, splitWallClock, wallClockOf } from "@/lib/dates/days"
+import { createDateFormat } from "@/lib/dates/format"
+import type { Records } from "@/lib/records/collections"
+import type { Reminder } from "@/lib/records/schemas/reminder"
+import type { PendingNotification } from "@/lib/services/reminders"
+import { describeDue, taskOwning } from "@/lib/tasks/reminder"
+
+import { kindLabels } from "./labels"
+import { oneOffId, seriesId } from "./notificationIds"
+import { nthOccurrence, occurrencesAfter, type Repeat } from "./repeat"
+import { ringTime } from "./timing"
+
+export const OPEN_THE_APP = "Open Pocketfold to keep your reminders coming."
+
+/** How many one-offs stand in for a series that the system can't repeat by itself. */
+const RUN_LENGTHS = { daily: 45, weekly: 13, monthly: 12, yearly: 4 }
+
+export interface PlannedNotification extends PendingNotification {
+  reminderId: string
+  fireAt: Date
+  repeat: Repeat
+}
+
+interface Ring {
+  reminder: Reminder
+  fireAt: Date
+  /** Set where the system repeats it. */
+  repeat?: Repeat
+  body?: string
+}
+
+/**
+ * The notifications that should be pending for the `upcoming` reminders, which come soonest first:
+ * the nearest `room` of them. Wherever later ones are left out, the last asks to open the app.
+ */
+export function planNotifications(
+  records: Records,
+  upcoming: readonly Reminder[],
+  now: Date,
+  room: number
+): PlannedNotification[] {
+  const isUnsteady = findUnsteadyTimes(now)
+  const rings: Ring[] = []
+  // One more than fits is gathered, which tells whether any are left out.
+  const isTooLate = (fireAt: Date): boolean => rings.length > room && fireAt >= rings[room].fireAt
+  const add = (ring: Ring): void => {
+    rings.splice(rings.findLastIndex(other => other.fireAt <= ring.fireAt) + 1, 0, ring)
+  }
+  for (const reminder of upcoming) {
+    if (isTooLate(new Date(ringTime(reminder)))) break
+    const { snoozedUntil } = reminder
+    if (snoozedUntil) add({ reminder, fireAt: new Date(snoozedUntil), body: "Snoozed" })
+    for (const ring of ringsOf(reminder, now, isUnsteady)) {
+      if (isTooLate(ring.fireAt)) break
+      add(ring)
+    }
+  }
+  if (rings.length > room) rings[room - 1].body = OPEN_THE_APP
+
+  const format = createDateFormat(records.settings.countryCode, dayOf(now))
+  return rings.slice(0, room).map(({ reminder, fireAt, repeat = "none", body }) => {
+    const task = taskOwning(reminder, records.tasks)
+    return {
+      id: repeat === "none" ? oneOffId(reminder, fireAt) : seriesId(reminder),
+      reminderId: reminder.id,
+      title: reminder.title,
+      body: body ?? (task && describeDue(task, format)) ?? `${kindLabels[reminder.kind]} reminder`,
+      fireAt,
+      repeat,
+    }
+  })
+}
+
+function* ringsOf(
+  reminder: Reminder,
+  now: Date,
+  isUnsteady: (time: string) => boolean
+): Generator<Ring> {
+  const { firstAt, repeat, rungUntil } = reminder
+  let fireAt = new Date(reminder.fireAt)
+  if (repeat === "none") {
+    if (reminder.fireAt > (rungUntil ?? "")) yield { reminder, fireAt }
+    return
+  }
+
+  // The system's repeats have no start date, and go astray in short months and at clock changes.
+  const [day, time] = splitWallClock(firstAt)
+  const wouldStartEarly = nthOccurrence(wallClockOf(fireAt), repeat, -1) > now
+  const isDayScarce =
+    (repeat === "monthly" && day.slice(8) > "28") || (repeat === "yearly" && day.endsWith("02-29"))
+  if (!wouldStartEarly && !isDayScarce && !isUnsteady(time)) {
+    yield { reminder, fireAt, repeat }
+    return
+  }
+  for (let left = RUN_LENGTHS[repeat]; left > 1; left--) {
+    yield { reminder, fireAt }
+    fireAt = occurrencesAfter(firstAt, repeat, fireAt, 1)[0]
+  }
+  yield { reminder, fireAt, body: OPEN_THE_APP }
+}

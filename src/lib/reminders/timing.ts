@@ -1,0 +1,77 @@
+import { DAY_MS, HOUR_MS, instantAt, splitWallClock, wallClockOf } from "@/lib/dates/days"
+import type { Reminder } from "@/lib/records/schemas/reminder"
+
+import { occurrencesAfter, type Repeat } from "./repeat"
+
+export const TIME_HAS_PASSED = "That time has passed. Choose a later one."
+/** When a reminder rings that was given a day but no time. */
+export const MORNING = "09:00"
+
+const instantOf = (wallClock: string): Date => instantAt(...splitWallClock(wallClock))
+
+export function hasPassed(wallClock: string, now: Date): boolean {
+  return instantOf(wallClock) <= now
+}
+
+/** What a form offers at first: the next full hour that is at least a quarter of an hour away. */
+export function suggestedTime(now: Date): string {
+  return `${wallClockOf(new Date(now.getTime() + 1.25 * HOUR_MS)).slice(0, -2)}00`
+}
+
+export type Timing = Omit<Reminder, "id" | "title" | "kind" | "linkedId">
+
+/** The fields of a reminder that starts afresh at a wall-clock time. */
+export function startingAt(firstAt: string, repeat: Repeat): Timing {
+  return {
+    firstAt,
+    fireAt: instantOf(firstAt).toISOString(),
+    repeat,
+    scheduledNotificationId: null,
+    status: "scheduled",
+    snoozedUntil: null,
+    rungUntil: null,
+  }
+}
+
+/** When it rings next, or rang last. */
+export function ringTime({ fireAt, snoozedUntil, repeat }: Reminder): string {
+  return snoozedUntil && (repeat === "none" || snoozedUntil < fireAt) ? snoozedUntil : fireAt
+}
+
+/**
+ * Brings reminders up to the clock and the time zone, handing back the same record where nothing
+ * changes. The phone doesn't report what it has rung, so the clock decides.
+ */
+export function catchUpTo(now: Date): (reminder: Reminder) => Reminder {
+  const present = now.toISOString()
+  // A clock that went back further than this was wrong, and what it rang is still to come.
+  const plausible = new Date(now.getTime() + DAY_MS).toISOString()
+
+  return reminder => {
+    const { status: was, fireAt: planned, snoozedUntil: snooze } = reminder
+    if (was === "cancelled" || (was === "fired" && planned <= present)) return reminder
+
+    const known = reminder.rungUntil && reminder.rungUntil <= plausible ? reminder.rungUntil : ""
+    const hasJustRung = (at: string | null): boolean => at !== null && at > known && at <= present
+    const rungUntil = hasJustRung(planned) || hasJustRung(snooze) ? present : known || null
+    const next = nextRing(reminder, known > present ? new Date(known) : now)
+    const fireAt = next ?? planned
+    const snoozedUntil = snooze && snooze > present && snooze !== next ? snooze : null
+    const status = next || snoozedUntil ? "scheduled" : "fired"
+
+    const isCurrent =
+      fireAt === planned &&
+      status === was &&
+      snoozedUntil === snooze &&
+      rungUntil === reminder.rungUntil
+    return isCurrent ? reminder : { ...reminder, fireAt, status, snoozedUntil, rungUntil }
+  }
+}
+
+function nextRing({ firstAt, repeat, fireAt }: Reminder, after: Date): string | undefined {
+  const planned = Date.parse(fireAt)
+  // After travel a one-off moves to local time, unless that would ring it again or not at all.
+  if (repeat === "none" && planned <= after.getTime()) return undefined
+  const local = occurrencesAfter(firstAt, repeat, after, 1).at(0)
+  return local && local.getTime() !== planned ? local.toISOString() : fireAt
+}
