@@ -1,0 +1,60 @@
+import type { Country } from "@/lib/money/country"
+import { hasPassed, TIME_HAS_PASSED } from "@/lib/reminders/timing"
+
+import { amountOf } from "./figures"
+import { readRepeat, type RepeatPhrase } from "./repeats"
+import { dueAt, firstRing, liesAhead, pastDay } from "./schedule"
+import { titleOf } from "./spans"
+import { findTypedMoney } from "./typedMoney"
+import type { Capture, CaptureContext } from "./types"
+import { readWhen } from "./when"
+
+const UNSUPPORTED_REPEAT =
+  "A reminder can repeat daily, weekly, monthly or yearly. This one rings once."
+
+function readReminder(
+  { repeat, isUnsupported, rest }: RepeatPhrase,
+  country: Country,
+  context: CaptureContext
+): Capture {
+  const when = readWhen(rest, context.now, country)
+  const money = findTypedMoney(when.rest, country, context, false)
+  const ring = firstRing(when, repeat, context.now)
+  if (isUnsupported)
+    return { kind: "reminder", title: titleOf(rest), notice: UNSUPPORTED_REPEAT, ...ring }
+  return {
+    kind: "reminder",
+    title: titleOf(when.rest),
+    ...(money?.isBill && {
+      title: money.billTitle,
+      direction: money.direction,
+      ...amountOf(money.figure, country),
+    }),
+    repeat,
+    notice: hasPassed(`${ring.date}T${ring.time}`, context.now) ? TIME_HAS_PASSED : undefined,
+    ...ring,
+  }
+}
+
+/** Reads a line in the owner's own words. */
+export function readLine(line: string, country: Country, context: CaptureContext): Capture {
+  const { kind, now } = context
+  const rhythm = readRepeat(line)
+  if (kind === "reminder" || (!kind && (rhythm.repeat || rhythm.isUnsupported))) {
+    return readReminder(rhythm, country, context)
+  }
+
+  const when = readWhen(line, now, country)
+  const isChosenMoney = kind === "expense" || kind === "income"
+  const money =
+    kind === "task" ? undefined : findTypedMoney(when.rest, country, context, isChosenMoney)
+  const hasMoved = money?.tense ? money.tense === "done" : !liesAhead(when, now)
+  const direction = isChosenMoney ? kind : money?.isAmount && hasMoved && money.direction
+  if (!direction) return { kind: "task", title: titleOf(when.rest), ...dueAt(when, now) }
+  return {
+    kind: direction,
+    title: money?.title ?? titleOf(when.rest),
+    ...(money && amountOf(money.figure, country)),
+    date: pastDay(when, now),
+  }
+}

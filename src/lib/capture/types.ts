@@ -1,0 +1,34 @@
+import type { Repeat } from "@/lib/reminders/repeat"
+
+export type Direction = "expense" | "income"
+export type CaptureKind = Direction | "task" | "reminder" | "note"
+export type CaptureRepeat = Exclude<Repeat, "none">
+
+export interface CaptureContext {
+  now: Date
+  countryCode: string
+  /** The owner's own choice, which replaces the guess. */
+  kind?: CaptureKind
+  /** Tips a doubtful line towards money. */
+  isKnownPayee?: (title: string) => boolean
+}
+
+export interface Capture {
+  kind: CaptureKind
+  /** Empty when the text holds only an amount, a date or a command. */
+  title: string
+  /** What a note holds besides its title. */
+  body?: string
+  amountMinor?: number
+  /** Stands in for `amountMinor` when the amount can't be saved as written, and says why. */
+  amountProblem?: string
+  /** Whether a reminder's amount is to be paid or received. */
+  direction?: Direction
+  date?: string
+  time?: string
+  repeat?: CaptureRepeat
+  /** The day to count a repeat from, when `date` is only a short month's stand-in for it. */
+  repeatFrom?: string
+  /** A sentence for the owner on why the text was not read as they might expect. */
+  notice?: string
+}
