@@ -1,0 +1,25 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding.js"
+import { analyse } from "chardet"
+
+const SAMPLE_BYTES = 4096
+
+/** A file's text, in whatever encoding it was saved. */
+export function decodeText(bytes: Uint8Array): string {
+  return legacyHookDecode(bytes, encodingOf(sampleOf(bytes)))
+}
+
+/** chardet gives flawless UTF-8 with a few accents only 80, which English prose beats as Latin-1. */
+function encodingOf(sample: Uint8Array): string | undefined {
+  const matches = analyse(sample)
+  return (matches.find(it => it.name === "UTF-8" && it.confidence >= 80) ?? matches[0])?.name
+}
+
+/** chardet is slow on megabytes, so it gets the stretch where plain ASCII ends. */
+function sampleOf(bytes: Uint8Array): Uint8Array {
+  const first = bytes.findIndex(byte => byte > 127)
+  const start = first - (first % SAMPLE_BYTES)
+  let end = start + 2 * SAMPLE_BYTES
+  // Half a character would count against its encoding.
+  while (bytes[end] > 127 && end < start + 4 * SAMPLE_BYTES) end++
+  return bytes.subarray(start, end)
+}
