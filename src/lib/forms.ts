@@ -27,3 +27,13 @@ export function parsedText<Value>(parse: (text: string) => Value): z.ZodType<Val
     }
   })
 }
+
+/** Ends a transform of several fields with an error beside the one at `path`. */
+export function refuseField(
+  context: z.RefinementCtx,
+  path: (string | number)[],
+  message: string
+): never {
+  context.addIssue({ code: "custom", path, message })
+  return z.NEVER
+}

@@ -1,0 +1,50 @@
+import type { Decimal } from "decimal.js"
+import type { z } from "zod"
+
+import { UserFacingError } from "@/lib/errors"
+import { parsedText } from "@/lib/forms"
+import type { Country } from "@/lib/money/country"
+import { formatNumber } from "@/lib/money/format"
+import { readNumeral } from "@/lib/money/numerals"
+import { parseStoredAmount, withoutCurrency } from "@/lib/money/parse"
+
+import { Exact } from "./numbers"
+
+const MAX_FRACTION_DIGITS = 15
+const MAX_TEXT_LENGTH = 100
+
+/** Turns a field's text into a number, or throws the reason. */
+type Reader = (text: string) => Decimal
+
+export function amountIn(country: Country, { orZero = false }: { orZero?: boolean } = {}): Reader {
+  return text => {
+    const { amountMinor, decimals } = parseStoredAmount(text, country, { signed: orZero })
+    if (amountMinor < 0) throw new UserFacingError("The amount can’t be less than zero.")
+    return new Exact(amountMinor).div(10 ** decimals)
+  }
+}
+
+export function numberIn(country: Country, least: number, most: number): Reader {
+  return text => {
+    if (text.trim() === "") throw new UserFacingError("Enter a number.")
+    if (text.length > MAX_TEXT_LENGTH) throw new UserFacingError("That number is too long.")
+    const digits = withoutCurrency(text.replace(/%\s*$/, ""), country)
+    const { negative, whole, fraction } = readNumeral(digits, country.decimalMark)
+    const value = new Exact(`${negative ? "-" : ""}${whole}.${fraction}0`)
+    if (value.decimalPlaces() > MAX_FRACTION_DIGITS)
+      throw new UserFacingError(`Use at most ${MAX_FRACTION_DIGITS} decimals.`)
+    if (value.gte(least) && value.lte(most)) return value
+    const [from, to] = [least, most].map(limit => formatNumber(String(limit), country))
+    throw new UserFacingError(`Enter a number from ${from} to ${to}.`)
+  }
+}
+
+/** A field that may be left empty. */
+export function optional(read: Reader): z.ZodType<Decimal | null, string> {
+  return parsedText(text => (text.trim() === "" ? null : read(text)))
+}
+
+export function withOtherSign(text: string): string {
+  const unsigned = text.replace(/^\s*[+\-−]?/, "")
+  return /^\s*[-−]/.test(text) ? unsigned : `-${unsigned}`
+}
