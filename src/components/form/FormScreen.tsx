@@ -1,6 +1,10 @@
-import type { ReactElement } from "react"
+import type { ReactElement, Ref } from "react"
 import { View } from "react-native"
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller"
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import type { ButtonProps } from "@/components/ui/Button"
@@ -12,14 +16,19 @@ const FOCUS_CLEARANCE = 130
 
 interface Props extends ScreenProps {
   mainAction: ButtonProps
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>
 }
 
 /** A screen of fields, with its main button pinned above the keyboard. */
-export function FormScreen({ mainAction, children, ...screen }: Props): ReactElement {
+export function FormScreen({ mainAction, scrollRef, children, ...screen }: Props): ReactElement {
   const insets = useSafeAreaInsets()
   return (
     <Screen {...screen}>
-      <KeyboardAwareScrollView bottomOffset={FOCUS_CLEARANCE} keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={FOCUS_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+      >
         <View className="gap-4 px-4 pb-6 pt-1">{children}</View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
