@@ -15,7 +15,7 @@ import { areExact, type Estimate } from "./scientific/estimate"
 import { evaluate, type Scope } from "./scientific/evaluate"
 import { parseExpression, type Term } from "./scientific/syntax"
 
-const WORKING_DIGITS = [48, 120, 400, 1000]
+const WORKING_DIGITS = [48, 120, 200, 400, 1000]
 const Result = Decimal.clone({ precision: 32, toExpPos: 32, toExpNeg: -10 })
 
 /** The value of an expression, to 32 significant digits. Throws the reason if it has none. */
