@@ -5,6 +5,7 @@ import { createRecordStore, type RecordStore } from "@/lib/records/store"
 import type { Services } from "@/lib/services"
 
 import { addSampleData } from "./sample"
+import { blobs } from "./standIns/files"
 import { database } from "./standIns/storage"
 import { addCommand } from "./workbench/controls"
 
@@ -40,7 +41,16 @@ export function addDataCommands(services: Services): void {
     localStorage.clear()
   }
 
+  /** Every store and file as text, for finding leaks. */
+  async function dump(): Promise<string> {
+    const records = await database.getMany(await database.getAllKeys())
+    const paths = await blobs.paths()
+    const contents = await Promise.all(paths.map(async path => (await blobs.get(path))?.text()))
+    return JSON.stringify([records, localStorage, paths, contents])
+  }
+
   const restart = (): void => location.reload()
+  addCommand("dump", dump)
   addCommand("uninstall", uninstall)
   addCommand("loadSample", loadSample)
   addCommand("seed", seed)

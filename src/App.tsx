@@ -5,6 +5,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 
+import { AppLock } from "@/components/locks/AppLock"
+import { LocksProvider } from "@/components/locks/LocksProvider"
 import { CrashBoundary } from "@/components/shell/CrashBoundary"
 import { NowProvider } from "@/components/shell/NowProvider"
 import { Startup } from "@/components/shell/Startup"
@@ -25,11 +27,15 @@ export function App({ services }: { services: Services }): ReactElement {
             <KeyboardProvider>
               <NowProvider>
                 <Themed>
-                  <CrashBoundary>
-                    <Startup>
-                      <Navigation />
-                    </Startup>
-                  </CrashBoundary>
+                  <LocksProvider>
+                    <CrashBoundary>
+                      <Startup>
+                        <AppLock>
+                          <Navigation />
+                        </AppLock>
+                      </Startup>
+                    </CrashBoundary>
+                  </LocksProvider>
                 </Themed>
               </NowProvider>
             </KeyboardProvider>

@@ -1,9 +1,14 @@
 import dayjs from "dayjs"
 
+import { newPinLock, setPin } from "@/lib/locks/pin"
 import { newNote } from "@/lib/notes/actions"
+import { sealBody } from "@/lib/notes/locking"
 import { put } from "@/lib/records/changes"
+import { newKey } from "@/lib/sealing/keys"
 
 import type { AddSample } from "."
+import { TEST_PIN } from "../secrets"
+import { QUICK_COST, withQuickStretch } from "./quickStretch"
 
 const NOTES: [hoursAgo: number, title: string, body: string][] = [
   [
@@ -39,3 +44,18 @@ export const addSampleNotes: AddSample = store =>
       )
     )
   )
+
+export const addSampleLockedNote: AddSample = (store, { cryptography }) =>
+  store.commit(async (records, now) => {
+    const key = await newKey(cryptography)
+    const lock = await newPinLock(withQuickStretch(cryptography), key, TEST_PIN)
+    const note = newNote(dayjs(now).subtract(4, "day").toDate(), {
+      title: "Door codes",
+      body: "Building entrance 7391\nGym locker 24, code 0518",
+    })
+    const body = await sealBody(cryptography, key, note)
+    return [
+      ...setPin({ ...lock, cost: QUICK_COST }, null)(records, now),
+      put("notes", { ...note, body, locked: true }),
+    ]
+  })

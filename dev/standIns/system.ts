@@ -1,6 +1,7 @@
 import type { BackButton, Foreground, Haptics, Presence, System } from "@/lib/services/system"
 
 import { addCommand } from "../workbench/controls"
+import { showSystemCard } from "../workbench/SystemCards"
 import { moveClock } from "./clock"
 import { createSignal } from "./signal"
 
@@ -39,6 +40,8 @@ export const backButton: BackButton = {
       backHandlers = backHandlers.filter(other => other !== handler)
     }
   },
+  // A page has no home screen to go to.
+  leaveApp: () => undefined,
 }
 
 function pressBack(): void {
@@ -55,4 +58,6 @@ export const haptics: Haptics = { tick: () => undefined }
 export const system: System = {
   regionCode: () => new Intl.Locale(navigator.language).region ?? null,
   hideSplash: () => document.body.setAttribute("data-launched", ""),
+  openSettings: async () =>
+    void showSystemCard("Phone settings", "Permissions are in the control panel. "),
 }

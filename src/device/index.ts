@@ -5,15 +5,19 @@ import type { Services } from "@/lib/services"
 import { cryptography } from "./cryptography"
 import { DatePicker } from "./DatePicker"
 import { filePicker, files } from "./files"
+import { lockServices } from "./locks"
+import { photos } from "./photos"
 import { printer } from "./printer"
 import { createReminderServices } from "./reminders"
 import { sharing } from "./sharing"
 import { backButton, clock, createSystem, foreground, haptics } from "./system"
 import { telemetry } from "./telemetry"
+import { viewer } from "./viewer"
 
 export function createDeviceServices(): Services {
   return {
     ...createReminderServices(),
+    ...lockServices,
     backButton,
     clock,
     cryptography,
@@ -22,10 +26,12 @@ export function createDeviceServices(): Services {
     files,
     foreground,
     haptics,
+    photos,
     printer,
     sharing,
     storage: createAsyncStorage("pocketfold"),
     system: createSystem(),
     telemetry,
+    viewer,
   }
 }

@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics"
 import { getLocales } from "expo-localization"
 import * as SplashScreen from "expo-splash-screen"
-import { AppState, BackHandler, type AppStateStatus } from "react-native"
+import { AppState, BackHandler, Linking, type AppStateStatus } from "react-native"
 
 import type {
   BackButton,
@@ -33,6 +33,7 @@ export const backButton: BackButton = {
     const subscription = BackHandler.addEventListener("hardwareBackPress", handler)
     return () => subscription.remove()
   },
+  leaveApp: () => BackHandler.exitApp(),
 }
 
 export const haptics: Haptics = {
@@ -42,5 +43,9 @@ export const haptics: Haptics = {
 
 export function createSystem(): System {
   void SplashScreen.preventAutoHideAsync()
-  return { regionCode: () => getLocales()[0].regionCode, hideSplash: SplashScreen.hide }
+  return {
+    regionCode: () => getLocales()[0].regionCode,
+    hideSplash: SplashScreen.hide,
+    openSettings: () => Linking.openSettings(),
+  }
 }

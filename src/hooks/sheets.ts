@@ -13,8 +13,12 @@ export interface OpenSheet {
   isLeaving: boolean
   /** False for work in progress, which only its own content can close. */
   isDismissible: boolean
+  /** It shows a secret or stands behind one, so it closes when keys are dropped. */
+  holdsSecret: boolean
   dismiss(): void
 }
+
+type SheetOptions = Partial<Pick<OpenSheet, "isDismissible" | "holdsSecret">>
 
 export type CloseSheet<Answer> = (answer?: Answer) => void
 
@@ -27,7 +31,7 @@ export const useSheets = create<{ sheets: OpenSheet[]; hue: Hue }>(() => ({
 /** Shows a bottom sheet. Resolves to the answer given to `close`, or undefined if it is dismissed. */
 export function openSheet<Answer>(
   render: (close: CloseSheet<Answer>) => ReactElement,
-  { isDismissible = true }: { isDismissible?: boolean } = {}
+  { isDismissible = true, holdsSecret = false }: SheetOptions = {}
 ): Promise<Answer | undefined> {
   Keyboard.dismiss()
   return new Promise(resolve => {
@@ -45,10 +49,19 @@ export function openSheet<Answer>(
       content: render(close),
       isLeaving: false,
       isDismissible,
+      holdsSecret,
       dismiss: () => close(),
     }
     useSheets.setState(({ sheets, hue }) => ({ sheets: [...sheets, { ...opened, hue }] }))
   })
+}
+
+/** Dismisses sheets at once, without the slide during which they could be read. */
+export function removeSheets(matches: (sheet: OpenSheet) => boolean): void {
+  for (const sheet of useSheets.getState().sheets.filter(matches)) {
+    sheet.dismiss()
+    forgetSheet(sheet.id)
+  }
 }
 
 export function forgetSheet(id: string): void {

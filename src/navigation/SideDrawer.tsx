@@ -3,6 +3,7 @@ import { View } from "react-native"
 import { Drawer } from "react-native-drawer-layout"
 
 import { DrawerPanel } from "@/components/drawer/DrawerPanel"
+import { useIsAppLocked } from "@/hooks/locks/useIsAppLocked"
 import { useBackButton } from "@/hooks/useBackButton"
 import { useColors } from "@/hooks/useColors"
 import { DrawerContext } from "@/hooks/useDrawer"
@@ -19,6 +20,7 @@ interface Props {
 
 export function SideDrawer({ routeName, canSwipe, children }: Props): ReactElement {
   const colors = useColors()
+  const isLocked = useIsAppLocked()
   const [width, setWidth] = useState(0)
   const [isOpen, setIsOpen] = useState(false)
   const [wasWanted, setWasWanted] = useState(false)
@@ -28,7 +30,7 @@ export function SideDrawer({ routeName, canSwipe, children }: Props): ReactEleme
     setWasWanted(true)
     setIsOpen(true)
   }
-  useBackButton(isOpen && !isPermanent, close)
+  useBackButton(isOpen && !isPermanent && !isLocked, close)
 
   return (
     <DrawerContext value={{ isPermanent, open, close }}>

@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactElement, type Ref } from "react"
 import { TextInput, type TextInputProps } from "react-native"
 
 import { classes } from "@/components/ui/classes"
+import { useIsAppLocked } from "@/hooks/locks/useIsAppLocked"
 import { useColors, useHue } from "@/hooks/useColors"
 
 import { SheetTextInput } from "./SheetTextInput"
@@ -16,6 +17,7 @@ export interface InputProps extends TextInputProps {
 export function Input({ className, ...props }: InputProps): ReactElement {
   const colors = useColors()
   const cursorColor = colors[`${useHue()}-ink`]
+  const isLocked = useIsAppLocked()
   const Control = useContext(InSheetContext) ? SheetTextInput : TextInput
   return (
     <Control
@@ -24,6 +26,8 @@ export function Input({ className, ...props }: InputProps): ReactElement {
       selectionHandleColor={cursorColor}
       textAlignVertical={props.multiline ? "top" : "center"}
       {...props}
+      // A field that arrives under the lock screen must not raise the keyboard over it.
+      autoFocus={props.autoFocus && !isLocked}
       className={classes(
         "min-w-0 p-0 font-normal text-[16px] text-foreground web:outline-none",
         className

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical"
+import Lock from "lucide-react-native/icons/lock"
 import Pin from "lucide-react-native/icons/pin"
 import type { ReactElement } from "react"
 import { View } from "react-native"
@@ -49,6 +50,12 @@ export function NoteRow({ note, actions }: { note: Note; actions: NoteActions })
             {format.recent(note.updatedAt)}
           </Text>
         </View>
+        {note.locked && (
+          <View className="flex-row items-center gap-1.5">
+            <Icon icon={Lock} size={14} color="muted-foreground" />
+            <Text variant="caption">Locked</Text>
+          </View>
+        )}
         {preview ? (
           <Text variant="caption" numberOfLines={2}>
             {preview}

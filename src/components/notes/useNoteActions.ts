@@ -1,28 +1,42 @@
+import Lock from "lucide-react-native/icons/lock"
+import LockOpen from "lucide-react-native/icons/lock-open"
 import Pin from "lucide-react-native/icons/pin"
 import PinOff from "lucide-react-native/icons/pin-off"
 import Share2 from "lucide-react-native/icons/share-2"
 import Trash from "lucide-react-native/icons/trash"
 
+import { usePin } from "@/components/locks/usePin"
 import { askToConfirm } from "@/components/sheets/askToConfirm"
 import { showMenu, type MenuItem } from "@/components/sheets/showMenu"
 import { modules } from "@/components/shell/modules"
+import { showNotice } from "@/hooks/notices"
 import { useAttempt } from "@/hooks/useAttempt"
 import { useCommit } from "@/hooks/useCommit"
 import { useDateFormat } from "@/hooks/useRegion"
 import { useServices } from "@/hooks/useServices"
 import { deleteNote, setNotePinned } from "@/lib/notes/actions"
+import type { NoteDraft } from "@/lib/notes/draft"
+import { setNoteLocked, unsealBody } from "@/lib/notes/locking"
 import { asSharedText, summariseNote } from "@/lib/notes/summary"
 import type { Note } from "@/lib/records/schemas/note"
+import type { Key } from "@/lib/sealing/keys"
+
+/** The editor that a menu was opened from. */
+interface Editor {
+  draft: NoteDraft
+  leave(): void
+}
 
 export interface NoteActions {
   pinItem(note: Note): MenuItem
-  deleteItem(note: Note, onDeleted?: () => void): MenuItem
-  openMenu(note: Note, onDeleted?: () => void): Promise<void>
+  deleteItem(note: Note): MenuItem
+  openMenu(note: Note, editor?: Editor): Promise<void>
 }
 
 /** What can be done to a note, the same from a swipe, the list's menu and the editor's. */
 export function useNoteActions(): NoteActions {
-  const { sharing } = useServices()
+  const { cryptography, sharing } = useServices()
+  const pin = usePin()
   const commit = useCommit()
   const attempt = useAttempt()
   const format = useDateFormat()
@@ -33,17 +47,36 @@ export function useNoteActions(): NoteActions {
     onPress: () => commit(setNotePinned(id, !pinned)),
   })
 
-  const shareItem = (note: Note): MenuItem => ({
-    label: "Share",
-    icon: Share2,
-    onPress: () =>
-      attempt(
-        () => sharing.shareText(note.title, asSharedText(note)),
-        "Couldn’t open the share sheet."
-      ),
+  // A note that is open has already been given its PIN.
+  const keyFor = async (reason: string, editor?: Editor): Promise<Key | undefined> =>
+    editor?.draft.heldKey() ?? pin.ask(reason)
+
+  const lockItem = ({ id, locked }: Note, editor?: Editor): MenuItem => ({
+    label: locked ? "Unlock" : "Lock",
+    icon: locked ? LockOpen : Lock,
+    onPress: async () => {
+      const key = await pin.askOrChoose(locked ? "take the lock off this note" : "lock this note")
+      if (!key) return
+      editor?.draft.holdKey(key)
+      if (await commit(setNoteLocked(cryptography, key, id, !locked)))
+        showNotice(locked ? "Note unlocked" : "Note locked. Its title stays visible.")
+    },
   })
 
-  const deleteItem = (note: Note, onDeleted?: () => void): MenuItem => ({
+  async function share(note: Note, editor?: Editor): Promise<void> {
+    const key = note.locked ? await keyFor("share this note", editor) : undefined
+    if (note.locked && !key) return
+    const body = key ? await unsealBody(cryptography, key, note) : note.body
+    await sharing.shareText(note.title, asSharedText({ ...note, body }))
+  }
+
+  const shareItem = (note: Note, editor?: Editor): MenuItem => ({
+    label: "Share",
+    icon: Share2,
+    onPress: () => attempt(() => share(note, editor), "Couldn’t open the share sheet."),
+  })
+
+  const deleteItem = (note: Note, editor?: Editor): MenuItem => ({
     label: "Delete",
     icon: Trash,
     isDestructive: true,
@@ -54,11 +87,12 @@ export function useNoteActions(): NoteActions {
         confirmLabel: "Delete",
         isDestructive: true,
       })
-      if (isSure && (await commit(deleteNote(note.id), { undo: "Note deleted" }))) onDeleted?.()
+      if (!isSure || (note.locked && !(await keyFor("delete this note", editor)))) return
+      if (await commit(deleteNote(note.id), { undo: "Note deleted" })) editor?.leave()
     },
   })
 
-  const openMenu = (note: Note, onDeleted?: () => void): Promise<void> =>
+  const openMenu = (note: Note, editor?: Editor): Promise<void> =>
     showMenu({
       title: summariseNote(note).heading,
       ...modules.Notes,
@@ -66,7 +100,12 @@ export function useNoteActions(): NoteActions {
         ["Created", format.instant(note.createdAt)],
         ["Changed", format.instant(note.updatedAt)],
       ],
-      items: [pinItem(note), shareItem(note), deleteItem(note, onDeleted)],
+      items: [
+        pinItem(note),
+        lockItem(note, editor),
+        shareItem(note, editor),
+        deleteItem(note, editor),
+      ],
     })
 
   return { pinItem, deleteItem, openMenu }

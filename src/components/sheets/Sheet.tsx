@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { InSheetContext } from "@/components/form/Input"
 import { CrashBoundary } from "@/components/shell/CrashBoundary"
+import { useIsAppLocked } from "@/hooks/locks/useIsAppLocked"
 import { forgetSheet, type OpenSheet } from "@/hooks/sheets"
 import { useBackButton } from "@/hooks/useBackButton"
 import { HueContext } from "@/hooks/useColors"
@@ -18,6 +19,7 @@ const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) }
 export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): ReactElement {
   const { id, hue, content, isLeaving, isDismissible } = sheet
   const insets = useSafeAreaInsets()
+  const isLocked = useIsAppLocked()
   const panel = useRef<BottomSheet>(null)
   const position = useSharedValue(-1)
   const shade = useAnimatedStyle(() => ({ opacity: Math.min(1, position.get() + 1) }))
@@ -25,7 +27,7 @@ export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): R
     if (isDismissible) sheet.dismiss()
   }
 
-  useBackButton(!isLeaving, dismiss)
+  useBackButton(!isLeaving && !isLocked, dismiss)
   useEffect(() => {
     if (!isLeaving) return undefined
     panel.current?.forceClose()

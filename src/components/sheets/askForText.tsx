@@ -2,13 +2,13 @@ import { useState, type ReactElement } from "react"
 
 import { TextBox, type TextBoxProps } from "@/components/form/TextBox"
 import { RaisedButton } from "@/components/ui/RaisedButton"
-import { openSheet, type CloseSheet } from "@/hooks/sheets"
+import { openSheet } from "@/hooks/sheets"
 import { useAttempt } from "@/hooks/useAttempt"
 import { useSingleRun } from "@/hooks/useSingleRun"
 
 import { SheetBody, type SheetHeading } from "./SheetBody"
 
-interface Question extends SheetHeading {
+export interface TextQuestion {
   box: Omit<TextBoxProps, "value" | "error" | "onChangeText">
   initial?: string
   confirmLabel: string
@@ -18,27 +18,32 @@ interface Question extends SheetHeading {
 }
 
 /** Asks for one line of text, and says whether it was accepted. */
-export async function askForText(question: Question): Promise<boolean> {
-  return (await openSheet<boolean>(close => <TextSheet {...question} close={close} />)) ?? false
+export async function askForText(question: TextQuestion & SheetHeading): Promise<boolean> {
+  const isAccepted = await openSheet<boolean>(close => (
+    <SheetBody {...question} onClose={close}>
+      <TextAnswer {...question} onAccepted={() => close(true)} />
+    </SheetBody>
+  ))
+  return isAccepted ?? false
 }
 
-function TextSheet({
+/** A question's field and button. */
+export function TextAnswer({
   box,
   initial = "",
   confirmLabel,
   isDestructive,
   submit,
-  close,
-  ...heading
-}: Question & { close: CloseSheet<boolean> }): ReactElement {
+  onAccepted,
+}: TextQuestion & { onAccepted?(): void }): ReactElement {
   const [text, setText] = useState(initial)
   const [error, setError] = useState<string>()
   const attempt = useAttempt(setError)
   const confirm = useSingleRun(async () => {
-    if (await attempt(() => submit(text), "That didn’t work. Try again.")) close(true)
+    if (await attempt(() => submit(text), "That didn’t work. Try again.")) onAccepted?.()
   })
   return (
-    <SheetBody {...heading} onClose={close}>
+    <>
       <TextBox
         autoFocus
         {...box}
@@ -55,6 +60,6 @@ function TextSheet({
         hue={isDestructive ? "red" : undefined}
         onPress={confirm}
       />
-    </SheetBody>
+    </>
   )
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { classes } from "@/components/ui/classes"
 import { Text } from "@/components/ui/Text"
+import { useIsAppLocked } from "@/hooks/locks/useIsAppLocked"
 import { clearNotice, useNotice } from "@/hooks/notices"
 import { useAttempt } from "@/hooks/useAttempt"
 import { useRecordStore, useStoreState } from "@/hooks/useRecords"
@@ -23,7 +24,8 @@ export function Pill({ isAtTop }: { isAtTop: boolean }): ReactElement | null {
   const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0))
   const notice = useNotice()
   const undo = useStoreState(state => state.undo)
-  const text = notice?.text ?? undo?.label
+  // Under the lock screen a notice waits, unspoken, until the owner is back.
+  const text = useIsAppLocked() ? undefined : (notice?.text ?? undo?.label)
 
   useEffect(
     () =>

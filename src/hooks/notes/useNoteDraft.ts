@@ -1,39 +1,38 @@
 import { useEffect, useState } from "react"
+import { useStore } from "zustand"
 
+import { useLocks } from "@/hooks/locks/useLocks"
 import { showError } from "@/hooks/notices"
 import { useCommit } from "@/hooks/useCommit"
+import { useRecordStore } from "@/hooks/useRecords"
 import { useServices } from "@/hooks/useServices"
-import { saveNoteText } from "@/lib/notes/actions"
-import { createAutosave, type SaveStatus } from "@/lib/notes/autosave"
+import { createNoteDraft, type DraftState, type NoteDraft } from "@/lib/notes/draft"
 import { lengthProblem, type NoteText } from "@/lib/notes/limits"
 
-export interface NoteDraft {
-  text: NoteText
-  status: SaveStatus
+export interface OpenDraft extends DraftState {
+  draft: NoteDraft
   /** Takes the edit, or refuses all of it with a message if it is too long. */
   edit(fields: Partial<NoteText>): void
-  flush(): Promise<boolean>
-  discard(): void
 }
 
-export function useNoteDraft(id: string, initial: NoteText): NoteDraft {
-  const { foreground } = useServices()
+export function useNoteDraft(id: string): OpenDraft {
+  const { cryptography, foreground } = useServices()
+  const store = useRecordStore()
+  const locks = useLocks()
   const commit = useCommit()
-  const [text, setText] = useState(initial)
-  const [status, setStatus] = useState<SaveStatus>("saved")
-  const [autosave] = useState(() =>
-    createAutosave<NoteText>(draft => commit(saveNoteText(id, draft)), setStatus)
-  )
+  const [draft] = useState(() => createNoteDraft(id, { store, locks, cryptography, commit }))
+  const { text, status } = useStore(draft.state)
 
-  useEffect(() => foreground.onChange(() => void autosave.flush()), [foreground, autosave])
+  useEffect(() => draft.watch(), [draft])
+  useEffect(() => foreground.onChange(() => void draft.flush()), [foreground, draft])
 
   function edit(fields: Partial<NoteText>): void {
+    if (!text) return
     const edited = { ...text, ...fields }
     const problem = lengthProblem(edited)
-    if (problem) return showError(`${problem} That text wasn’t added.`)
-    setText(edited)
-    autosave.edit(edited)
+    if (problem) showError(`${problem} That text wasn’t added.`)
+    else draft.edit(edited)
   }
 
-  return { text, status, edit, flush: autosave.flush, discard: autosave.discard }
+  return { draft, text, status, edit }
 }

@@ -47,6 +47,10 @@ export async function readFile<Result>(
   return consume(reader).finally(() => reader.close())
 }
 
+export function sizeOf(files: Files, path: string): Promise<number> {
+  return readFile(files, path, async reader => reader.size)
+}
+
 export function copyFile(files: Files, path: string, write: WriteBytes): Promise<void> {
   return readFile(files, path, async reader => {
     for (

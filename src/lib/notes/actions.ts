@@ -23,12 +23,17 @@ export function isBlank({ title, body }: NoteText): boolean {
   return !/\S/.test(title) && !/\S/.test(body)
 }
 
+/** `locked` says that the body is already sealed, and was measured before it was. */
+export type StoredText = NoteText & { locked?: boolean }
+
 /** Unchanged text changes nothing, and blank text starts no note. */
-export function saveNoteText(id: string, text: NoteText): Action {
+export function saveNoteText(id: string, text: StoredText): Action {
   return ({ notes }, now) => {
-    const problem = lengthProblem(text)
+    const problem = !text.locked && lengthProblem(text)
     if (problem) throw new UserFacingError(problem)
     const note = notes.get(id)
+    if (Boolean(note?.locked) !== Boolean(text.locked))
+      throw new UserFacingError("This note’s lock has changed. Open it again to edit it.")
     if (note ? note.title === text.title && note.body === text.body : isBlank(text)) return []
     return [put("notes", newNote(now, { ...note, ...text, id, updatedAt: now.toISOString() }))]
   }

@@ -37,4 +37,15 @@ export interface FilePicker {
   pickFiles(options: { multiple: boolean }): Promise<NamedFile[]>
 }
 
+/** Like the file picker, these give plain copies in the cache, and none if the owner cancels. */
+export interface Photos {
+  /** Whether the camera may be used. The system asks the owner if it still can. */
+  askForCamera(): Promise<boolean>
+  /** Rejects without permission. */
+  take(): Promise<NamedFile[]>
+  pick(): Promise<NamedFile[]>
+  /** What was taken or picked while Android had killed the app. */
+  recover(): Promise<NamedFile[]>
+}
+
 export const UNKNOWN_MIME_TYPE = "application/octet-stream"

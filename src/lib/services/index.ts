@@ -1,14 +1,15 @@
 import type { Cryptography } from "./crypto"
 import type { DatePicker } from "./datePicker"
-import type { FilePicker, Files } from "./files"
+import type { FilePicker, Files, Photos } from "./files"
+import type { LockServices } from "./locks"
 import type { ReminderServices } from "./reminders"
-import type { Printer, Sharing } from "./sharing"
+import type { Printer, Sharing, Viewer } from "./sharing"
 import type { KeyValueStorage } from "./storage"
 import type { BackButton, Clock, Foreground, Haptics, System } from "./system"
 import type { Telemetry } from "./telemetry"
 
 /** Everything that differs between a phone, a browser and a test. An entry point hands it in. */
-export interface Services extends ReminderServices {
+export interface Services extends LockServices, ReminderServices {
   backButton: BackButton
   clock: Clock
   cryptography: Cryptography
@@ -17,9 +18,11 @@ export interface Services extends ReminderServices {
   files: Files
   foreground: Foreground
   haptics: Haptics
+  photos: Photos
   printer: Printer
   sharing: Sharing
   storage: KeyValueStorage
   system: System
   telemetry: Telemetry
+  viewer: Viewer
 }

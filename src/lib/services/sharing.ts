@@ -10,6 +10,11 @@ export interface Sharing {
   saveToDevice(file: NamedFile): Promise<string | null>
 }
 
+export interface Viewer {
+  /** Resolves once the viewer opens, and never tells when it closes. False if no app can show it. */
+  view(file: NamedFile): Promise<boolean>
+}
+
 export interface Printer {
   /** Lays the HTML out on A4 and gives the path of the PDF, in the cache. */
   printToPdf(html: string): Promise<string>

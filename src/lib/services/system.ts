@@ -17,6 +17,8 @@ export interface Foreground {
 export interface BackButton {
   /** The newest handler is asked first, and returns true to keep the press from the others. */
   onPress(handler: () => boolean): Unsubscribe
+  /** What Back does on the first screen. */
+  leaveApp(): void
 }
 
 export interface Haptics {
@@ -27,4 +29,6 @@ export interface System {
   /** The ISO 3166 code of the phone's region, if it has one. */
   regionCode(): string | null
   hideSplash(): void
+  /** The app's page in the phone's settings. */
+  openSettings(): Promise<void>
 }

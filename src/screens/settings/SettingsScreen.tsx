@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 
 import { CountryCard } from "@/components/settings/CountryCard"
+import { LockCard } from "@/components/settings/LockCard"
 import { ThemeCard } from "@/components/settings/ThemeCard"
 import { Screen } from "@/components/ui/Screen"
 import { Scroll } from "@/components/ui/Scroll"
@@ -11,6 +12,7 @@ export function SettingsScreen(): ReactElement {
       <Scroll className="gap-5 px-4 pt-1">
         <CountryCard />
         <ThemeCard />
+        <LockCard />
       </Scroll>
     </Screen>
   )

@@ -2,6 +2,7 @@ import { z } from "zod"
 
 import { calculatorSettings } from "./calculatorSettings"
 import { decimalsField } from "./fields"
+import { costField, hashField, keyField, saltField } from "./secrets"
 
 /** The defaults are those of a fresh install. */
 export const settingsSchema = z.object({
@@ -9,6 +10,16 @@ export const settingsSchema = z.object({
   currencyCode: z.string().length(3),
   currencyDecimals: decimalsField,
   theme: z.enum(["system", "light", "dark"]).default("system"),
+  appLock: z.boolean().default(false),
+  biometric: z.boolean().default(false),
+  pinHash: hashField.nullable().default(null),
+  pinSalt: saltField.nullable().default(null),
+  /** The key of the locked notes, wrapped by a PIN of this many digits. */
+  notesKey: z
+    .object({ sealedKey: keyField, cost: costField, digits: z.int().min(4).max(6) })
+    .nullable()
+    .default(null),
+  vaultSort: z.enum(["newest", "name", "largest"]).default("newest"),
   ...calculatorSettings,
 })
 

@@ -1,15 +1,21 @@
 import { z } from "zod"
 
 import { idField, instantField } from "./fields"
+import { costField, hashField, keyField, saltField } from "./secrets"
 
 export const vaultDocSchema = z.object({
   id: idField,
   name: z.string(),
+  /** Of the file as it was added, with its dot. It outlasts a rename. */
+  extension: z.string().regex(/^(\.[a-z0-9]{1,10})?$/),
   mimeType: z.string(),
   sizeBytes: z.int().min(0),
   filePath: z.string(),
-  passwordHash: z.string().nullable(),
-  salt: z.string().nullable(),
+  /** Wrapped by the password if there is one, or else bare. */
+  fileKey: keyField,
+  passwordHash: hashField.nullable(),
+  salt: saltField.nullable(),
+  cost: costField.nullable(),
   addedAt: instantField,
 })
 

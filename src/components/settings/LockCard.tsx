@@ -1,0 +1,61 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import type { ReactElement } from "react"
+
+import { usePin } from "@/components/locks/usePin"
+import { Icon } from "@/components/ui/Icon"
+import { Row } from "@/components/ui/Row"
+import { ToggleRow } from "@/components/ui/ToggleRow"
+import { useBiometricsProblem } from "@/hooks/locks/useBiometricsProblem"
+import { showError } from "@/hooks/notices"
+import { useCommit } from "@/hooks/useCommit"
+import { useRecords } from "@/hooks/useRecords"
+import { useServices } from "@/hooks/useServices"
+import { useSingleRun } from "@/hooks/useSingleRun"
+import { passesBiometrics } from "@/lib/locks/biometrics"
+import { pinLockOf, setLockSwitches } from "@/lib/locks/pin"
+
+import { SettingsCard } from "./SettingsCard"
+
+export function LockCard(): ReactElement {
+  const { biometrics } = useServices()
+  const pin = usePin()
+  const commit = useCommit()
+  const settings = useRecords(records => records.settings)
+  const problem = useBiometricsProblem()
+  const hasPin = pinLockOf(settings) !== null
+  const chevron = <Icon icon={ChevronRight} color="muted-foreground" />
+
+  const switchAppLock = useSingleRun(async (appLock: boolean) => {
+    if (await pin.askOrChoose(`turn app lock ${appLock ? "on" : "off"}`))
+      await commit(setLockSwitches({ appLock }))
+  })
+  const switchBiometrics = useSingleRun(async (biometric: boolean) => {
+    const reason = `${biometric ? "start" : "stop"} unlocking with your fingerprint or face`
+    if (!(await pin.askOrChoose(reason))) return
+    if (biometric && !(await passesBiometrics(biometrics)))
+      showError("Your fingerprint or face wasn’t confirmed, so this stays off.")
+    else await commit(setLockSwitches({ biometric }))
+  })
+  const changePin = useSingleRun(pin.change)
+  const resetPin = useSingleRun(pin.reset)
+
+  return (
+    <SettingsCard title="Security">
+      <ToggleRow
+        title="App lock"
+        detail="Locks at launch and after a minute away."
+        isOn={settings.appLock}
+        onChange={switchAppLock}
+      />
+      <ToggleRow
+        title="Biometric unlock"
+        detail={problem ?? "Your fingerprint or face opens the app. Locked notes take the PIN."}
+        isOn={settings.biometric}
+        disabled={problem !== null && !settings.biometric}
+        onChange={switchBiometrics}
+      />
+      <Row title={hasPin ? "Change PIN" : "Set a PIN"} trailing={chevron} onPress={changePin} />
+      {hasPin && <Row title="Reset a forgotten PIN" trailing={chevron} onPress={resetPin} />}
+    </SettingsCard>
+  )
+}
