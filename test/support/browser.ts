@@ -1,6 +1,7 @@
-import { test as base, expect, type Page } from "@playwright/test"
+import { test as base, expect, type FileChooser, type Page } from "@playwright/test"
 
 import type { Seed } from "../../dev/dataCommands"
+import { TEST_PIN } from "../../dev/secrets"
 
 /** The app in a page: what a person can see and press, and the control panel's knobs. */
 export class App {
@@ -10,6 +11,7 @@ export class App {
   field = (name: string | RegExp) => this.page.getByRole("textbox", { name, exact: true })
   choice = (name: string | RegExp) => this.page.getByRole("radio", { name, exact: true })
   checkbox = (name: string | RegExp) => this.page.getByRole("checkbox", { name, exact: true })
+  toggle = (name: string | RegExp) => this.page.getByRole("switch", { name })
   heading = (name: string | RegExp) => this.page.getByRole("heading", { name, exact: true })
   /** What the phone would draw: a share sheet, a viewer, a notification. */
   systemCard = (name: string | RegExp) => this.page.getByRole("region", { name })
@@ -26,6 +28,25 @@ export class App {
       .getByRole("navigation", { name: "Menu" })
       .getByRole("button", { name, exact: true })
       .click()
+  }
+
+  async enterPin(pin = TEST_PIN) {
+    await this.page.getByRole("img", { name: "0 digits entered" }).waitFor()
+    for (const digit of pin) await this.tap(digit)
+  }
+
+  /** Enters a new PIN, twice. */
+  async choosePin(pin = TEST_PIN) {
+    for (const typed of [pin, pin]) {
+      await this.enterPin(typed)
+      await this.tap("Continue")
+    }
+  }
+
+  /** Presses a button that opens a picker, and picks the files. */
+  async pick(button: string | RegExp, files: Parameters<FileChooser["setFiles"]>[0]) {
+    const [picker] = await Promise.all([this.page.waitForEvent("filechooser"), this.tap(button)])
+    await picker.setFiles(files)
   }
 
   /** Sets a knob of the control panel. */
