@@ -52,6 +52,26 @@ test("a minute away hides an open note and keeps its edit", async ({ app, page }
   await expect(app.text(MARKER)).toBeVisible()
 })
 
+test("the editor closes when its locked note is deleted or wiped", async ({ app }) => {
+  await app.loadSample()
+  await app.tap("Notes")
+  await app.tap(/^Door codes/)
+  await app.enterPin()
+  await app.tap("Note options")
+  await app.tap("Delete")
+  await expect(app.heading("Delete this note?")).toBeVisible()
+  await app.tap("Delete")
+  await app.tap("Undo")
+  await app.tap(/^Door codes.*Locked/)
+  await app.tap("Forgot PIN?")
+  await app.field("Type RESET to confirm").fill("reset")
+  await app.tap("Reset PIN")
+  await expect(app.heading("Choose a new PIN")).toBeVisible()
+  await app.tap("Close")
+  await expect(app.heading("Notes")).toBeVisible()
+  await expect(app.button(/^Door codes/)).toHaveCount(0)
+})
+
 test("sharing and deleting take the PIN, and a reset deletes only locked notes", async ({
   app,
 }) => {

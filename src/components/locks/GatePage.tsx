@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 
 import { Text } from "@/components/ui/Text"
 
-import { useIsShortScreen } from "./useIsShortScreen"
-
 // Keeps a field's error and the button below it above the keyboard.
 const FOCUS_CLEARANCE = 120
+const EMBLEM_FROM_HEIGHT = 640
 const CENTRED = { flexGrow: 1, justifyContent: "center" } as const
 
 interface Props {
@@ -19,7 +18,7 @@ interface Props {
 
 /** The page in front of something locked. */
 export function GatePage({ emblem, title, message, children }: Props): ReactElement {
-  const isShort = useIsShortScreen()
+  const hasRoom = useWindowDimensions().height >= EMBLEM_FROM_HEIGHT
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUS_CLEARANCE}
@@ -28,7 +27,7 @@ export function GatePage({ emblem, title, message, children }: Props): ReactElem
     >
       <View className="w-full max-w-sm gap-3 self-center px-4 py-3">
         <View className="items-center gap-1">
-          {!isShort && <View className="mb-3">{emblem}</View>}
+          {hasRoom && <View className="mb-3">{emblem}</View>}
           <Text role="heading" variant="title" className="text-center">
             {title}
           </Text>

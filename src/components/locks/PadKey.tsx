@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactElement } from "react"
-import { Pressable, View } from "react-native"
+import { Pressable, useWindowDimensions, View } from "react-native"
 
 import { classes } from "@/components/ui/classes"
 import { Icon } from "@/components/ui/Icon"
@@ -8,7 +8,8 @@ import { Text } from "@/components/ui/Text"
 import { useHue } from "@/hooks/useColors"
 import { useHaptic } from "@/hooks/useHaptic"
 
-import { useIsShortScreen } from "./useIsShortScreen"
+// On a shorter screen, full-size keys would push the last row out of view.
+const ROOMY_HEIGHT = 740
 
 export interface PadAction {
   label: string
@@ -21,7 +22,7 @@ export interface PadAction {
 export function PadKey({ label, icon, disabled, onPress }: PadAction): ReactElement {
   const hue = useHue()
   const tick = useHaptic()
-  const isShort = useIsShortScreen()
+  const isShort = useWindowDimensions().height < ROOMY_HEIGHT
   return (
     <View className={classes("w-1/3", isShort ? "p-1" : "p-1.5")}>
       <Pressable

@@ -22,13 +22,13 @@ import { newKey, type Key } from "@/lib/sealing/keys"
 import { askForNewPin } from "./askForNewPin"
 import { PinCheck } from "./PinCheck"
 
-/** A `reason` finishes the sentence "Enter your PIN to …". A key is that of the locked notes. */
+/** A `title` names what the PIN is wanted for. A key is that of the locked notes. */
 export interface PinPrompts {
-  ask(reason: string): Promise<Key | undefined>
+  ask(title: string): Promise<Key | undefined>
   /** Has the owner choose a PIN if there is none yet. */
-  askOrChoose(reason: string): Promise<Key | undefined>
+  askOrChoose(title: string): Promise<Key | undefined>
   /** True at once if there is no PIN. */
-  confirm(reason: string): Promise<boolean>
+  confirm(title: string): Promise<boolean>
   change(): Promise<void>
   /** For a forgotten PIN, from inside the app. */
   reset(): Promise<void>
@@ -70,12 +70,17 @@ export function usePin(): PinPrompts {
     else if (await commit(setLockSwitches({ appLock, biometric }))) showNotice("New PIN set")
   }
 
-  async function ask(reason: string): Promise<Key | undefined> {
+  async function ask(title: string): Promise<Key | undefined> {
     const lock = currentLock()
     if (!lock) return undefined
     const answer = await openSheet<Key | "forgot">(
       close => (
-        <SheetBody icon={KeyRound} title="Enter your PIN" message={`To ${reason}.`} onClose={close}>
+        <SheetBody
+          icon={KeyRound}
+          title={title}
+          message="Enter your PIN to continue."
+          onClose={close}
+        >
           <PinCheck lock={lock} onOpened={close} onForgot={() => close("forgot")} />
         </SheetBody>
       ),
@@ -91,14 +96,14 @@ export function usePin(): PinPrompts {
       if (await choose("Choose a PIN")) showNotice("PIN set")
       return
     }
-    const key = await ask("change it")
+    const key = await ask("Change PIN")
     if (key && (await choose("Choose a new PIN", key))) showNotice("PIN changed")
   }
 
   return {
     ask,
-    askOrChoose: reason => (currentLock() ? ask(reason) : choose("Choose a PIN")),
-    confirm: async reason => !currentLock() || (await ask(reason)) !== undefined,
+    askOrChoose: title => (currentLock() ? ask(title) : choose("Choose a PIN")),
+    confirm: async title => !currentLock() || (await ask(title)) !== undefined,
     change,
     reset,
   }

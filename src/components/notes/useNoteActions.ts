@@ -48,14 +48,14 @@ export function useNoteActions(): NoteActions {
   })
 
   // A note that is open has already been given its PIN.
-  const keyFor = async (reason: string, editor?: Editor): Promise<Key | undefined> =>
-    editor?.draft.heldKey() ?? pin.ask(reason)
+  const keyFor = async (title: string, editor?: Editor): Promise<Key | undefined> =>
+    editor?.draft.heldKey() ?? pin.ask(title)
 
   const lockItem = ({ id, locked }: Note, editor?: Editor): MenuItem => ({
     label: locked ? "Unlock" : "Lock",
     icon: locked ? LockOpen : Lock,
     onPress: async () => {
-      const key = await pin.askOrChoose(locked ? "take the lock off this note" : "lock this note")
+      const key = await pin.askOrChoose(locked ? "Unlock this note" : "Lock this note")
       if (!key) return
       editor?.draft.holdKey(key)
       if (await commit(setNoteLocked(cryptography, key, id, !locked)))
@@ -64,7 +64,7 @@ export function useNoteActions(): NoteActions {
   })
 
   async function share(note: Note, editor?: Editor): Promise<void> {
-    const key = note.locked ? await keyFor("share this note", editor) : undefined
+    const key = note.locked ? await keyFor("Share this note", editor) : undefined
     if (note.locked && !key) return
     const body = key ? await unsealBody(cryptography, key, note) : note.body
     await sharing.shareText(note.title, asSharedText({ ...note, body }))
@@ -87,7 +87,7 @@ export function useNoteActions(): NoteActions {
         confirmLabel: "Delete",
         isDestructive: true,
       })
-      if (!isSure || (note.locked && !(await keyFor("delete this note", editor)))) return
+      if (!isSure || (note.locked && !(await keyFor("Delete this note", editor)))) return
       if (await commit(deleteNote(note.id), { undo: "Note deleted" })) editor?.leave()
     },
   })

@@ -26,12 +26,11 @@ export function LockCard(): ReactElement {
   const chevron = <Icon icon={ChevronRight} color="muted-foreground" />
 
   const switchAppLock = useSingleRun(async (appLock: boolean) => {
-    if (await pin.askOrChoose(`turn app lock ${appLock ? "on" : "off"}`))
+    if (await pin.askOrChoose(`Turn app lock ${appLock ? "on" : "off"}`))
       await commit(setLockSwitches({ appLock }))
   })
   const switchBiometrics = useSingleRun(async (biometric: boolean) => {
-    const reason = `${biometric ? "start" : "stop"} unlocking with your fingerprint or face`
-    if (!(await pin.askOrChoose(reason))) return
+    if (!(await pin.askOrChoose(`Turn biometrics ${biometric ? "on" : "off"}`))) return
     if (biometric && !(await passesBiometrics(biometrics)))
       showError("Your fingerprint or face wasn’t confirmed, so this stays off.")
     else await commit(setLockSwitches({ biometric }))

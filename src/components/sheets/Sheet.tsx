@@ -41,7 +41,11 @@ export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): R
       <Animated.View style={[StyleSheet.absoluteFill, shade]}>
         <Pressable aria-hidden tabIndex={-1} className="flex-1 bg-black/50" onPress={dismiss} />
       </Animated.View>
-      <View pointerEvents="box-none" className="w-full max-w-xl flex-1 self-center">
+      {/* Clipped, or a browser scrolls the sliding sheet to reach a focused field. */}
+      <View
+        pointerEvents="box-none"
+        className="w-full max-w-xl flex-1 self-center web:*:overflow-clip!"
+      >
         <BottomSheet
           ref={panel}
           accessible={false}
