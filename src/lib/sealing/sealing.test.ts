@@ -1,4 +1,4 @@
-import { randomBytes } from "node:crypto"
+import { createHash, randomBytes } from "node:crypto"
 
 import fc from "fast-check"
 import { expect, it } from "vitest"
@@ -7,7 +7,7 @@ import { MEGABYTE } from "@/lib/files/size"
 
 import { createTestPhone } from "../../../test/support/locks"
 import { BrokenSeal, sealedSize, sealStream, unsealStream } from "./chunks"
-import { unwrapKey, wrapKey } from "./keys"
+import { stretchKnownSecret, stretchNewSecret, unwrapKey, wrapKey } from "./keys"
 
 const { cryptography } = createTestPhone()
 const key = new Uint8Array(randomBytes(32))
@@ -61,4 +61,11 @@ it("unwraps a key with its secret alone, however its accents are composed", asyn
   expect(await unwrapKey(cryptography, wrapped, "cafe\u0301")).toEqual(key)
   expect(await unwrapKey(cryptography, wrapped, "cafe")).toBeNull()
   expect((await wrapKey(cryptography, key, "caf\u00e9")).hash).not.toBe(wrapped.hash)
+})
+
+it("stores a salted SHA-256 of the stretched secret, not of the secret itself", async () => {
+  const { key: stretched, check } = await stretchNewSecret(cryptography, "a secret")
+  const salted = createHash("sha256").update(check.salt, "hex").update(stretched)
+  expect(check.hash).toBe(salted.digest("hex"))
+  expect(await stretchKnownSecret(cryptography, "a secret", check)).toEqual(stretched)
 })
