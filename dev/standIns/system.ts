@@ -59,5 +59,5 @@ export const system: System = {
   regionCode: () => new Intl.Locale(navigator.language).region ?? null,
   hideSplash: () => document.body.setAttribute("data-launched", ""),
   openSettings: async () =>
-    void showSystemCard("Phone settings", "Permissions are in the control panel. "),
+    void showSystemCard("System settings", "Permissions are in the control panel. "),
 }
