@@ -1,51 +1,79 @@
-import { addDays, dayOf } from "@/lib/dates/days"
+import { addDays, dayOf, monthOf } from "@/lib/dates/days"
 import { newId } from "@/lib/ids"
-import { put, type Change } from "@/lib/records/changes"
+import { toMinor, toMoney } from "@/lib/money/amount"
+import { put } from "@/lib/records/changes"
+import type { Transaction } from "@/lib/records/schemas/finance"
 
 import type { AddSample } from "."
 
+// Amounts are in hundredths. A transfer's target is an account, any other's a category.
+type Entry = [
+  type: Transaction["type"],
+  accountId: string,
+  target: string,
+  note: string,
+  amount: number,
+]
+
 const DAYS = 180
-const HABITS: [everyDays: number, categoryId: string, note: string, usualMinor: number][] = [
-  [2, "food", "Coffee", 380],
-  [3, "transport", "Metro", 520],
-  [5, "groceries", "Corner market", 4600],
-  [9, "food", "Dinner out", 3400],
-  [13, "entertainment", "Cinema", 1800],
-  [29, "bills", "Electricity", 7200],
+const ACCOUNTS = [
+  ["cash", "Cash", 12_000],
+  ["bank", "Bank", 240_000],
+  ["card", "Credit card", -31_050],
+  ["savings", "Savings", 500_000],
+] as const
+const LIMITS = [
+  [null, 250_000],
+  ["food", 20_000],
+  ["groceries", 35_000],
+  ["shopping", 9000],
+] as const
+const MONTHLY: [day: string, ...Entry][] = [
+  ["01", "income", "bank", "salary", "Monthly pay", 340_000],
+  ["02", "expense", "bank", "housing", "Rent", 115_000],
+  ["03", "transfer", "bank", "savings", "", 60_000],
+  ["05", "expense", "bank", "bills", "Electricity", 7200],
+  ["08", "transfer", "bank", "cash", "Cash machine", 15_000],
+  ["20", "transfer", "bank", "card", "Card bill", 60_000],
+  ["28", "income", "savings", "interest", "", 1850],
+]
+const HABITS: [everyDays: number, ...Entry][] = [
+  [2, "expense", "cash", "food", "Coffee", 380],
+  [3, "expense", "cash", "transport", "Metro", 320],
+  [5, "expense", "card", "groceries", "Corner market", 4600],
+  [9, "expense", "card", "food", "Dinner out", 3400],
+  [13, "expense", "card", "entertainment", "Cinema", 1800],
+  [23, "expense", "card", "shopping", "Clothes", 7900],
+  [41, "income", "bank", "business", "Logo design", 45_000],
 ]
 
 export const addSampleFinance: AddSample = store =>
-  store.commit(({ settings }, now) => {
-    const changes: Change[] = []
+  store.commit(({ settings: { currencyDecimals: decimals } }, now) => {
+    const minor = (hundredths: number): number => toMinor(toMoney(hundredths, 2), decimals)
+    const month = monthOf(addDays(dayOf(now), -DAYS))
+    const changes = [
+      ...ACCOUNTS.map(([id, name, opening]) =>
+        put("accounts", { id, name, openingBalance: minor(opening), decimals })
+      ),
+      ...LIMITS.map(([categoryId, limit]) =>
+        put("budgets", { id: newId(), month, categoryId, limitMinor: minor(limit), decimals })
+      ),
+    ]
+
+    function add(date: string, [type, accountId, target, note, amount]: Entry, extra = 0): void {
+      const [categoryId, toAccountId] = type === "transfer" ? [null, target] : [target, null]
+      const fields = { type, categoryId, accountId, toAccountId, date, note, decimals }
+      changes.push(
+        put("transactions", { id: newId(), amountMinor: minor(amount + extra), ...fields })
+      )
+    }
+
     for (let daysAgo = DAYS; daysAgo >= 0; daysAgo--) {
       const date = addDays(dayOf(now), -daysAgo)
-      const add = (
-        type: "income" | "expense",
-        categoryId: string,
-        note: string,
-        amountMinor: number
-      ): void => {
-        const decimals = settings.currencyDecimals
-        changes.push(
-          put("transactions", {
-            id: newId(),
-            type,
-            amountMinor,
-            decimals,
-            categoryId,
-            accountId: "cash",
-            toAccountId: null,
-            date,
-            note,
-          })
-        )
-      }
-      if (date.endsWith("-01")) add("income", "salary", "Monthly pay", 340_000)
-      if (date.endsWith("-02")) add("expense", "housing", "Rent", 115_000)
-      for (const [everyDays, categoryId, note, usualMinor] of HABITS) {
-        if (daysAgo % everyDays === 0)
-          add("expense", categoryId, note, usualMinor + ((daysAgo * 35) % 400))
-      }
+      for (const [day, ...entry] of MONTHLY) if (date.endsWith(day)) add(date, entry)
+      for (const [everyDays, ...entry] of HABITS)
+        if (daysAgo % everyDays === Math.floor(everyDays / 5))
+          add(date, entry, (daysAgo * 35) % 400)
     }
     return changes
   })

@@ -3,30 +3,41 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { useOpenModule } from "@/components/shell/modules"
-import { Amount } from "@/components/ui/Amount"
 import { Card } from "@/components/ui/Card"
 import { Icon } from "@/components/ui/Icon"
-import { Text } from "@/components/ui/Text"
+import { useLedger } from "@/hooks/finance/useLedger"
+import { useShownMonth } from "@/hooks/finance/useShownMonth"
 import { useToday } from "@/hooks/useNow"
-import { useRecords } from "@/hooks/useRecords"
 import { useDateFormat } from "@/hooks/useRegion"
 import { monthOf } from "@/lib/dates/days"
-import { entriesInMonth, totalsOf } from "@/lib/finance/month"
+import { headlineOf, monthBudget } from "@/lib/finance/budgets"
+import { monthTotals } from "@/lib/finance/month"
 
-/** This month's balance, on Home. */
+import { BudgetBar } from "./budget/BudgetBar"
+import { Figure } from "./Figure"
+
+/** This month's balance and budget, on Home. */
 export function MoneyCard(): ReactElement {
   const openModule = useOpenModule()
   const format = useDateFormat()
   const month = monthOf(useToday())
-  const transactions = useRecords(records => records.transactions)
-  const { balance } = totalsOf(entriesInMonth(transactions, month))
+  const [, showMonth] = useShownMonth()
+  const ledger = useLedger()
+  const { balance } = monthTotals(ledger.transactions, month)
+  const headline = headlineOf(monthBudget(ledger, month))
+
+  function open(): void {
+    showMonth(month)
+    openModule("Finance")
+  }
+
   return (
-    <Card className="flex-row items-center" onPress={() => openModule("Finance")}>
-      <View className="flex-1">
-        <Text variant="caption">{format.month(month)} balance</Text>
-        <Amount value={balance} variant="display" />
+    <Card className="gap-3" onPress={open}>
+      <View className="flex-row items-center">
+        <Figure label={`${format.month(month)} balance`} value={balance} variant="display" />
+        <Icon icon={ChevronRight} color="muted-foreground" />
       </View>
-      <Icon icon={ChevronRight} color="muted-foreground" />
+      {headline && <BudgetBar name={headline.name} progress={headline} />}
     </Card>
   )
 }

@@ -1,35 +1,45 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left"
-import ChevronRight from "lucide-react-native/icons/chevron-right"
-import type { ReactElement } from "react"
-import { View } from "react-native"
+import { useState, type ReactElement } from "react"
+import { Pressable, useWindowDimensions, View } from "react-native"
 
-import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
+import { useShownMonth } from "@/hooks/finance/useShownMonth"
+import { useToday } from "@/hooks/useNow"
 import { useDateFormat } from "@/hooks/useRegion"
 import { addMonths } from "@/lib/dates/days"
 
-interface Props {
-  month: string
-  onChange(month: string): void
-}
+import { askForMonth } from "./askForMonth"
+import { Stepper } from "./Stepper"
 
-export function MonthSelector({ month, onChange }: Props): ReactElement {
+// "September" in the title's type.
+const LONGEST_NAME_WIDTH = 112
+
+export function MonthSelector(): ReactElement {
   const format = useDateFormat()
+  const thisYear = useToday().slice(0, 4)
+  const { fontScale } = useWindowDimensions()
+  const [month, show] = useShownMonth()
+  const [room, setRoom] = useState(Infinity)
+  const [year, number] = month.split("-")
+  const fits = room >= LONGEST_NAME_WIDTH * fontScale
   return (
-    <View className="flex-row items-center">
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous month"
-        onPress={() => onChange(addMonths(month, -1))}
-      />
-      <Text role="heading" variant="title" numberOfLines={1} className="w-40 shrink text-center">
-        {format.month(month)}
-      </Text>
-      <IconButton
-        icon={ChevronRight}
-        label="Next month"
-        onPress={() => onChange(addMonths(month, 1))}
-      />
-    </View>
+    <Stepper unit="month" onStep={count => show(addMonths(month, count))}>
+      <View className="w-36 shrink" onLayout={event => setRoom(event.nativeEvent.layout.width)}>
+        <Pressable
+          role="button"
+          aria-label={`Month: ${format.month(month)}`}
+          className="min-h-11 items-center justify-center rounded-xl active:bg-border"
+          onPress={async () => show((await askForMonth(month)) ?? month)}
+        >
+          <Text variant="title" numberOfLines={1}>
+            {fits ? format.month(`${thisYear}-${number}`) : format.shortMonth(month)}
+          </Text>
+          {year !== thisYear && (
+            <Text variant="caption" className="-mt-1">
+              {year}
+            </Text>
+          )}
+        </Pressable>
+      </View>
+    </Stepper>
   )
 }

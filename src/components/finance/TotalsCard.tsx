@@ -1,28 +1,50 @@
+import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { View } from "react-native"
+import { Pressable, View } from "react-native"
 
-import { Amount } from "@/components/ui/Amount"
 import { Card } from "@/components/ui/Card"
 import { Text } from "@/components/ui/Text"
-import type { Totals } from "@/lib/finance/month"
+import { useLedger } from "@/hooks/finance/useLedger"
+import { headlineOf, monthBudget } from "@/lib/finance/budgets"
+import { monthTotals } from "@/lib/finance/month"
 
-export function TotalsCard({ income, expense, balance }: Totals): ReactElement {
+import { BudgetBar } from "./budget/BudgetBar"
+import { Figure, FigureRow } from "./Figure"
+
+export function TotalsCard({ month }: { month: string }): ReactElement {
+  const navigation = useNavigation()
+  const ledger = useLedger()
+  const { income, expense, balance } = monthTotals(ledger.transactions, month)
+  const budget = monthBudget(ledger, month)
+  const headline = headlineOf(budget)
+  const overspent = budget.limited.filter(({ level }) => level === "over")
   return (
-    <Card className="mx-4 mt-1 gap-3">
-      <View testID="balance">
-        <Text variant="caption">Balance</Text>
-        <Amount value={balance} variant="display" />
+    <Card className="p-0">
+      <View className="gap-3 p-4">
+        <Figure testID="balance" label="Balance" value={balance} variant="display" />
+        <FigureRow>
+          <Figure testID="income" label="Income" value={income} className="text-green-ink" />
+          <Figure testID="expense" label="Expense" value={expense} />
+        </FigureRow>
       </View>
-      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
-        <View testID="income" className="grow">
-          <Text variant="caption">Income</Text>
-          <Amount value={income} className="text-green-ink" />
-        </View>
-        <View testID="expense" className="grow">
-          <Text variant="caption">Expense</Text>
-          <Amount value={expense} />
-        </View>
-      </View>
+      <Pressable
+        role="button"
+        className="min-h-11 gap-1.5 border-t border-border px-4 py-3 active:bg-muted"
+        onPress={() => navigation.navigate("Budget")}
+      >
+        {headline ? (
+          <BudgetBar name={headline.name} progress={headline} />
+        ) : (
+          <Text variant="label" className="text-green-ink">
+            Set a budget
+          </Text>
+        )}
+        {headline?.level !== "over" && overspent.length > 0 && (
+          <Text variant="caption" numberOfLines={2} className="text-red-ink">
+            Over budget in {overspent.map(({ category }) => category.name).join(", ")}
+          </Text>
+        )}
+      </Pressable>
     </Card>
   )
 }

@@ -4,21 +4,27 @@ import { Amount } from "@/components/ui/Amount"
 import { List } from "@/components/ui/List"
 import { SectionHeading } from "@/components/ui/SectionHeading"
 import { useDateFormat } from "@/hooks/useRegion"
-import { withDayHeadings } from "@/lib/finance/month"
+import { withDayHeadings } from "@/lib/finance/dayList"
+import { totalsOf } from "@/lib/finance/totals"
 import type { Transaction } from "@/lib/records/schemas/finance"
 
 import { TransactionRow } from "./TransactionRow"
+import { useScrollReset } from "./useScrollReset"
 
 interface Props {
   entries: readonly Transaction[]
-  header: ReactElement
+  /** Names what is listed. When it changes, the list goes back to its top. */
+  subject: string
+  header?: ReactElement
   whenEmpty: ReactElement
 }
 
-export function TransactionList({ entries, header, whenEmpty }: Props): ReactElement {
+export function TransactionList({ entries, subject, header, whenEmpty }: Props): ReactElement {
   const format = useDateFormat()
+  const scrolling = useScrollReset(subject)
   return (
     <List
+      {...scrolling}
       data={withDayHeadings(entries)}
       getItemType={item => (item.type === "day" ? "day" : "entry")}
       ListHeaderComponent={header}
@@ -26,7 +32,7 @@ export function TransactionList({ entries, header, whenEmpty }: Props): ReactEle
       renderItem={({ item }) =>
         item.type === "day" ? (
           <SectionHeading title={format.day(item.date)}>
-            <Amount value={item.balance} plus variant="caption" />
+            <DayTotal entries={item.entries} />
           </SectionHeading>
         ) : (
           <TransactionRow transaction={item} />
@@ -34,4 +40,9 @@ export function TransactionList({ entries, header, whenEmpty }: Props): ReactEle
       }
     />
   )
+}
+
+function DayTotal({ entries }: Pick<Props, "entries">): ReactElement | null {
+  const { income, expense, balance } = totalsOf(entries)
+  return income + expense > 0n ? <Amount value={balance} plus variant="caption" /> : null
 }

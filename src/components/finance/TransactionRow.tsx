@@ -1,38 +1,48 @@
 import { useNavigation } from "@react-navigation/native"
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right"
 import type { ReactElement } from "react"
 
 import { Amount } from "@/components/ui/Amount"
 import { IconBadge } from "@/components/ui/Icon"
 import { Row } from "@/components/ui/Row"
 import { useRecords } from "@/hooks/useRecords"
-import { moneyOf } from "@/lib/money/amount"
+import { UNCATEGORISED } from "@/lib/finance/categories"
+import { signedAmount, typeLabels } from "@/lib/finance/transactions"
 import type { Transaction } from "@/lib/records/schemas/finance"
 
 import { categoryIcon } from "./categoryIcons"
 
+const AMOUNT_LOOKS = { expense: "", income: "text-green-ink", transfer: "text-muted-foreground" }
+
 export function TransactionRow({ transaction }: { transaction: Transaction }): ReactElement {
+  const { id, type, note, categoryId, accountId, toAccountId } = transaction
   const navigation = useNavigation()
-  const category = useRecords(({ categories }) => categories.get(transaction.categoryId))
-  const account = useRecords(({ accounts }) => accounts.get(transaction.accountId))
-  const isIncome = transaction.type === "income"
-  const [title = "", ...details] = [
-    transaction.note,
-    category?.name ?? "Uncategorised",
-    account?.name,
-  ].filter(Boolean)
+  const category = useRecords(({ categories }) => categories.get(categoryId)) ?? UNCATEGORISED
+  const accounts = useRecords(records => records.accounts)
+  const isTransfer = type === "transfer"
+  const [title, ...details] = [
+    note,
+    isTransfer ? !note && typeLabels.transfer : category.name,
+    [accountId, toAccountId].flatMap(each => accounts.get(each)?.name ?? []).join(" → "),
+  ].flatMap(text => text || [])
   return (
     <Row
       title={title}
       detail={details.join(" · ")}
-      leading={<IconBadge icon={categoryIcon(category?.icon)} hue={category?.hue ?? "slate"} />}
-      trailing={
-        <Amount
-          value={isIncome ? moneyOf(transaction) : -moneyOf(transaction)}
-          plus
-          className={isIncome ? "text-green-ink" : undefined}
+      leading={
+        <IconBadge
+          icon={isTransfer ? ArrowLeftRight : categoryIcon(category.icon)}
+          hue={category.hue}
         />
       }
-      onPress={() => navigation.navigate("TransactionForm", { id: transaction.id })}
+      trailing={
+        <Amount
+          value={signedAmount(transaction)}
+          plus={!isTransfer}
+          className={AMOUNT_LOOKS[type]}
+        />
+      }
+      onPress={() => navigation.navigate("TransactionForm", { id })}
     />
   )
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { useColors, useHue } from "@/hooks/useColors"
+import { useHue } from "@/hooks/useColors"
+import { useMarkColor } from "@/hooks/useMarkColor"
 import type { Hue } from "@/lib/hues"
 
 import { classes } from "./classes"
@@ -14,7 +15,7 @@ interface Props {
 }
 
 export function ProgressBar({ label, percent, hue, className }: Props): ReactElement {
-  const backgroundColor = useColors()[`${useHue(hue)}-fill`]
+  const backgroundColor = useMarkColor()(useHue(hue))
   const filled = Math.max(0, Math.min(100, Math.round(percent)))
   return (
     <View

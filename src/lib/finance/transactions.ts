@@ -1,8 +1,32 @@
 import { UserFacingError } from "@/lib/errors"
+import { moneyOf, type Money } from "@/lib/money/amount"
 import { put, remove, type Action } from "@/lib/records/changes"
 import type { Transaction } from "@/lib/records/schemas/finance"
 
+import type { Ledger } from "./ledger"
+
 export const TRANSACTION_NOTE_LIMIT = 1000
+export const SAME_ACCOUNT = "A transfer needs two different accounts."
+
+export const typeLabels: Record<Transaction["type"], string> = {
+  expense: "Expense",
+  income: "Income",
+  transfer: "Transfer",
+}
+
+/** Below zero for an expense. */
+export function signedAmount(entry: Transaction): Money {
+  return entry.type === "expense" ? -moneyOf(entry) : moneyOf(entry)
+}
+
+/** The account of the income or expense added last, or else the first account. */
+export function lastAccountId({
+  accounts,
+  transactions,
+}: Pick<Ledger, "accounts" | "transactions">): string {
+  const last = transactions.all().findLast(entry => entry.type !== "transfer")
+  return (accounts.get(last?.accountId) ?? accounts.all().at(0))?.id ?? ""
+}
 
 /** Adds the transaction, or replaces the one with its id. */
 export function saveTransaction(transaction: Transaction): Action {
@@ -11,7 +35,7 @@ export function saveTransaction(transaction: Transaction): Action {
     if (!accounts.get(accountId)) throw new UserFacingError("Choose an account.")
     if (type === "transfer") {
       if (!accounts.get(toAccountId) || toAccountId === accountId) {
-        throw new UserFacingError("A transfer needs two different accounts.")
+        throw new UserFacingError(SAME_ACCOUNT)
       }
       return [put("transactions", { ...transaction, categoryId: null })]
     }
@@ -22,6 +46,13 @@ export function saveTransaction(transaction: Transaction): Action {
   }
 }
 
+/** Reminders about the transaction stay, without their link. */
 export function deleteTransaction(id: string): Action {
-  return () => [remove("transactions", id)]
+  return ({ reminders }) => [
+    remove("transactions", id),
+    ...reminders
+      .all()
+      .filter(reminder => reminder.linkedId === id)
+      .map(reminder => put("reminders", { ...reminder, linkedId: null })),
+  ]
 }

@@ -10,7 +10,7 @@ export interface StoredAmount {
 /** A face value in thousandths, the common unit of all currencies' amounts. */
 export type Money = bigint
 
-const THOUSANDTHS_PER_MINOR = [1000, 100, 10, 1]
+export const THOUSANDTHS_PER_MINOR = [1000, 100, 10, 1]
 
 export function toMoney(minor: number, decimals: number): Money {
   return BigInt(minor * THOUSANDTHS_PER_MINOR[decimals])
@@ -18,6 +18,20 @@ export function toMoney(minor: number, decimals: number): Money {
 
 export function moneyOf({ amountMinor, decimals }: StoredAmount): Money {
   return toMoney(amountMinor, decimals)
+}
+
+/** The whole minor units in a value. */
+export function toMinor(value: Money, decimals: number): number {
+  return Number(value / toMoney(1, decimals))
+}
+
+export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => Money): Money {
+  return items.reduce((sum, item) => sum + valueOf(item), 0n)
+}
+
+/** The face value as a float, which is good for drawing and nothing else. */
+export function roughly(value: Money): number {
+  return Number(value) / THOUSANDTHS_PER_MINOR[0]
 }
 
 // One more amount, at most 1e15, still fits below 2^53.

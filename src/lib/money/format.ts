@@ -40,3 +40,20 @@ export function formatMoney(
 export function formatForInput(value: Money, country: Country): string {
   return toDecimalString(value, country.decimals).replace(".", country.decimalMark)
 }
+
+/** `part` as a percentage of `whole`, which is above zero, to one decimal: "12.5%", "<0.1%". */
+export function formatShare(part: Money, whole: Money, country: Country): string {
+  const tenths = (part * 2000n + whole) / (whole * 2n)
+  if (tenths === 0n && part > 0n) return `<${formatNumber("0.1", country)}%`
+  return `${formatNumber(`${tenths / 10n}.${tenths % 10n || ""}`, country)}%`
+}
+
+const SCALES = Object.entries({ T: 1e12, B: 1e9, M: 1e6, k: 1e3 })
+const LAKH_SCALES = Object.entries({ Cr: 1e7, L: 1e5, k: 1e3 })
+
+/** A short figure for a chart's axis: "1.5k", "2M", "4L". */
+export function formatCompact(value: number, country: Country): string {
+  const scales = country.lakhGrouping ? LAKH_SCALES : SCALES
+  const [suffix, size] = scales.find(([, start]) => value >= start) ?? ["", 1]
+  return formatNumber(String(Number((value / size).toPrecision(3))), country) + suffix
+}

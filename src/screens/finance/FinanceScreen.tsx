@@ -1,36 +1,50 @@
 import { useNavigation } from "@react-navigation/native"
 import Plus from "lucide-react-native/icons/plus"
-import { useState, type ReactElement } from "react"
+import Search from "lucide-react-native/icons/search"
+import type { ReactElement } from "react"
+import { View } from "react-native"
 
+import { FinanceLinks } from "@/components/finance/FinanceLinks"
+import { FinanceMenuButton } from "@/components/finance/FinanceMenuButton"
 import { MonthSelector } from "@/components/finance/MonthSelector"
 import { TotalsCard } from "@/components/finance/TotalsCard"
 import { TransactionList } from "@/components/finance/TransactionList"
 import { modules } from "@/components/shell/modules"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
-import { useToday } from "@/hooks/useNow"
+import { useShownMonth } from "@/hooks/finance/useShownMonth"
 import { useRecords } from "@/hooks/useRecords"
-import { monthOf } from "@/lib/dates/days"
-import { entriesInMonth, totalsOf } from "@/lib/finance/month"
+import { entriesInMonth } from "@/lib/finance/month"
 
 export function FinanceScreen(): ReactElement {
   const navigation = useNavigation()
-  const today = useToday()
-  const [chosenMonth, setChosenMonth] = useState<string>()
-  const month = chosenMonth ?? monthOf(today)
+  const [month] = useShownMonth()
   const transactions = useRecords(records => records.transactions)
-  const entries = entriesInMonth(transactions, month)
   const add = (): void => navigation.navigate("TransactionForm", {})
+  const search = (): void => navigation.navigate("Entries", { month, isSearch: true })
   return (
     <Screen
-      title={<MonthSelector month={month} onChange={setChosenMonth} />}
+      title={<MonthSelector />}
       hue={modules.Finance.hue}
       mainAction={{ label: "Add", icon: Plus, onPress: add }}
+      actions={
+        <>
+          <IconButton icon={Search} label="Search entries" onPress={search} />
+          <FinanceMenuButton />
+        </>
+      }
     >
       <TransactionList
-        entries={entries}
-        header={<TotalsCard {...totalsOf(entries)} />}
+        entries={entriesInMonth(transactions, month)}
+        subject={month}
+        header={
+          <View className="gap-3 px-4 pt-1">
+            <TotalsCard month={month} />
+            <FinanceLinks />
+          </View>
+        }
         whenEmpty={
           <EmptyState
             icon={modules.Finance.icon}

@@ -1,10 +1,13 @@
-import { zodResolver } from "@hookform/resolvers/zod"
 import type { StaticScreenProps } from "@react-navigation/native"
 import Trash from "lucide-react-native/icons/trash"
 import { useState, type ReactElement } from "react"
-import { useForm, useWatch } from "react-hook-form"
+import { useFormState, useWatch } from "react-hook-form"
 
-import { CategoryChips } from "@/components/finance/CategoryChips"
+import { AccountChip } from "@/components/finance/entry/AccountChip"
+import { CategoryChips } from "@/components/finance/entry/CategoryChips"
+import { TransferAccounts } from "@/components/finance/entry/TransferAccounts"
+import { useEntryForm } from "@/components/finance/entry/useEntryForm"
+import { ENTRY_TYPES } from "@/components/finance/typeOptions"
 import { AmountField } from "@/components/form/AmountField"
 import { DateChip } from "@/components/form/DateChip"
 import { FormScreen } from "@/components/form/FormScreen"
@@ -14,51 +17,41 @@ import { modules } from "@/components/shell/modules"
 import { ChipRow } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
 import { SlidingSwitch } from "@/components/ui/SlidingSwitch"
+import { useRevealSaved } from "@/hooks/finance/useRevealSaved"
 import { useCommit } from "@/hooks/useCommit"
 import { useToday } from "@/hooks/useNow"
-import { useRecords, useRecordStore } from "@/hooks/useRecords"
-import { useCountry } from "@/hooks/useRegion"
+import { useRecordStore } from "@/hooks/useRecords"
 import { recentDays } from "@/lib/dates/days"
-import { transactionFormSchema } from "@/lib/finance/transactionForm"
+import type { TransactionDraft } from "@/lib/finance/transactionForm"
 import { deleteTransaction, saveTransaction } from "@/lib/finance/transactions"
 import { newId } from "@/lib/ids"
-import { moneyOf } from "@/lib/money/amount"
-import { formatForInput } from "@/lib/money/format"
 
-const TYPES = [
-  { value: "expense", label: "Expense" },
-  { value: "income", label: "Income" },
-] as const
-const AS_EDIT = { shouldDirty: true }
+type Params = { id?: string; draft?: TransactionDraft }
 
-export function TransactionFormScreen({ route }: StaticScreenProps<{ id?: string }>): ReactElement {
+export function TransactionFormScreen({
+  route: { params },
+}: StaticScreenProps<Params>): ReactElement {
   const store = useRecordStore()
   const commit = useCommit()
-  const country = useCountry()
   const today = useToday()
-  const firstAccountId = useRecords(({ accounts }) => accounts.all().at(0)?.id)
+  const revealSaved = useRevealSaved()
   // The id is fixed for the life of the form, so saving twice makes one record.
-  const [id] = useState(() => route.params.id ?? newId())
+  const [id] = useState(() => params.id ?? newId())
   const [existing] = useState(() => store.records().transactions.get(id))
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(transactionFormSchema(country, existing)),
-    defaultValues: existing
-      ? { ...existing, amount: formatForInput(moneyOf(existing), country) }
-      : {
-          type: "expense",
-          amount: "",
-          categoryId: null,
-          accountId: firstAccountId,
-          toAccountId: null,
-          date: today,
-          note: "",
-        },
+  const { control, handleSubmit, choose, changeType, suggestFrom } = useEntryForm(
+    existing ?? params.draft ?? {}
+  )
+  const [type, categoryId, accountId, toAccountId, date] = useWatch({
+    control,
+    name: ["type", "categoryId", "accountId", "toAccountId", "date"],
   })
-  const [type, categoryId, date] = useWatch({ control, name: ["type", "categoryId", "date"] })
-  const leave = useDiscardGuard(formState.isDirty)
+  const { isDirty, errors } = useFormState({ control })
+  const leave = useDiscardGuard(isDirty)
 
   const save = handleSubmit(async fields => {
-    if (await commit(saveTransaction({ ...existing, ...fields, id }))) leave()
+    if (!(await commit(saveTransaction({ ...existing, ...fields, id })))) return
+    revealSaved(fields.date, existing?.date)
+    leave()
   })
   async function deleteEntry(): Promise<void> {
     if (await commit(deleteTransaction(id), { undo: "Entry deleted" })) leave()
@@ -73,15 +66,7 @@ export function TransactionFormScreen({ route }: StaticScreenProps<{ id?: string
       }
       mainAction={{ label: "Save", onPress: save }}
     >
-      <SlidingSwitch
-        label="Type"
-        options={TYPES}
-        value={type}
-        onChange={chosen => {
-          setValue("type", chosen, AS_EDIT)
-          setValue("categoryId", null, AS_EDIT)
-        }}
-      />
+      <SlidingSwitch label="Type" options={ENTRY_TYPES} value={type} onChange={changeType} />
       <AmountField
         control={control}
         name="amount"
@@ -90,16 +75,25 @@ export function TransactionFormScreen({ route }: StaticScreenProps<{ id?: string
         autoFocus={!existing}
         onSubmitEditing={save}
       />
-      <CategoryChips
-        type={type}
-        value={categoryId}
-        onChange={chosen => setValue("categoryId", chosen, AS_EDIT)}
-      />
+      {type === "transfer" ? (
+        <TransferAccounts
+          sides={{ accountId, toAccountId }}
+          error={errors.toAccountId?.message}
+          onChange={choose}
+        />
+      ) : (
+        <CategoryChips
+          type={type}
+          value={categoryId}
+          onChange={chosen => choose({ categoryId: chosen })}
+        />
+      )}
       <TextField
         control={control}
         name="note"
         label="Note"
         placeholder="What was it for?"
+        onChangeText={suggestFrom}
         onSubmitEditing={save}
       />
       <ChipRow>
@@ -108,8 +102,11 @@ export function TransactionFormScreen({ route }: StaticScreenProps<{ id?: string
           mode="date"
           value={date}
           choices={recentDays(today)}
-          onChange={day => setValue("date", day ?? date, AS_EDIT)}
+          onChange={day => choose({ date: day ?? date })}
         />
+        {type !== "transfer" && (
+          <AccountChip value={accountId} onChange={chosen => choose({ accountId: chosen })} />
+        )}
       </ChipRow>
     </FormScreen>
   )

@@ -37,10 +37,12 @@ export const budgetSchema = z.object({
   id: idField,
   month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/),
   categoryId: idField.nullable(),
-  limitMinor: amountField,
+  /** Holds from `month` until a later record for the same category. Zero ends the limit. */
+  limitMinor: z.int().min(0).max(MAX_AMOUNT_MINOR),
   decimals: decimalsField,
 })
 
 export type Account = z.infer<typeof accountSchema>
+export type Budget = z.infer<typeof budgetSchema>
 export type Category = z.infer<typeof categorySchema>
 export type Transaction = z.infer<typeof transactionSchema>

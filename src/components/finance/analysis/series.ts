@@ -1,0 +1,4 @@
+export const SERIES = [
+  { type: "income", hue: "green" },
+  { type: "expense", hue: "violet" },
+] as const

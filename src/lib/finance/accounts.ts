@@ -1,0 +1,33 @@
+import { UserFacingError } from "@/lib/errors"
+import { put, remove, type Action } from "@/lib/records/changes"
+import type { Account, Transaction } from "@/lib/records/schemas/finance"
+import { countOf } from "@/lib/text"
+
+import { distinctName } from "./names"
+
+export function touchesAccount(entry: Transaction, accountId: string): boolean {
+  return entry.accountId === accountId || entry.toAccountId === accountId
+}
+
+/** Adds the account, or replaces the one with its id. */
+export function saveAccount(account: Account): Action {
+  return ({ accounts }) => [
+    put("accounts", { ...account, name: distinctName(account, accounts.all()) }),
+  ]
+}
+
+export function deleteAccount(id: string): Action {
+  return ({ accounts, transactions }) => {
+    const account = accounts.get(id)
+    if (!account) return []
+    if (accounts.size === 1)
+      throw new UserFacingError("This is your only account. Add another before deleting it.")
+    const used = transactions.all().filter(entry => touchesAccount(entry, id)).length
+    if (used > 0) {
+      throw new UserFacingError(
+        `${account.name} isn’t empty. Move or delete its ${countOf(used, "entry", "entries")} first.`
+      )
+    }
+    return [remove("accounts", id)]
+  }
+}

@@ -1,0 +1,32 @@
+import type { CellObject } from "xlsx"
+
+import type { Money } from "@/lib/money/amount"
+import { toDecimalString } from "@/lib/money/format"
+
+const DAY_MS = 86_400_000
+const SERIAL_OF_1970 = 25_569
+// The built-in short date, which a spreadsheet shows in its own regional order.
+const SHORT_DATE = "m/d/yy"
+// Spreadsheets disagree about the serials of earlier days.
+const FIRST_SAFE_DAY = "1900-03-01"
+// Spreadsheets keep this many digits of a number, and round off the rest.
+const EXACT_DIGITS = 15
+
+export function textCell(text: string): CellObject | null {
+  // In a workbook "_x0041_" means "A", unless its underscore is written that way too.
+  return text === "" ? null : { t: "s", v: text.replace(/_(?=x[\da-f]{4}_)/gi, "_x005F_") }
+}
+
+/** A whole-number serial, since `Date` cells drift with the time zone. */
+export function dateCell(day: string): CellObject {
+  if (day < FIRST_SAFE_DAY) return { t: "s", v: day }
+  return { t: "n", v: Date.parse(day) / DAY_MS + SERIAL_OF_1970, z: SHORT_DATE }
+}
+
+/** A number, or text for a sum too long for a spreadsheet to hold exactly. */
+export function moneyCell(value: Money, decimals: number): CellObject {
+  const text = toDecimalString(value, decimals)
+  const [whole, fraction = ""] = text.replace("-", "").split(".")
+  if ((whole + fraction.replace(/0+$/, "")).length > EXACT_DIGITS) return { t: "s", v: text }
+  return { t: "n", v: Number(text), z: fraction ? `#,##0.${"0".repeat(fraction.length)}` : "#,##0" }
+}
