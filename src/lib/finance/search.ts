@@ -64,13 +64,17 @@ function matching({ transactions, categories }: Ledger, query: string, country: 
   const hasAmount = amountTest(query, country)
   if (named.length === 0 && !hasAmount) return byNote
   const categoryIds = new Set<string | null>(named.map(({ id }) => id))
+  const hasCategories = categoryIds.size > 0
+  const all = transactions.all()
+  const found: Transaction[] = []
   // Both lists are in the table's order, so one walk joins them.
-  let next = 0
-  return transactions.all().filter(entry => {
-    if (entry !== byNote[next]) return categoryIds.has(entry.categoryId) || hasAmount?.(entry)
-    next++
-    return true
-  })
+  for (let index = 0, next = 0; index < all.length; index++) {
+    const entry = all[index]
+    if (entry === byNote[next]) found.push(byNote[next++])
+    else if ((hasCategories && categoryIds.has(entry.categoryId)) || hasAmount?.(entry))
+      found.push(entry)
+  }
+  return found
 }
 
 /** Entries whose note, amount or category name fits the query, in one month or, without one, ever. */

@@ -46,13 +46,6 @@ export function saveTransaction(transaction: Transaction): Action {
   }
 }
 
-/** Reminders about the transaction stay, without their link. */
 export function deleteTransaction(id: string): Action {
-  return ({ reminders }) => [
-    remove("transactions", id),
-    ...reminders
-      .all()
-      .filter(reminder => reminder.linkedId === id)
-      .map(reminder => put("reminders", { ...reminder, linkedId: null })),
-  ]
+  return () => [remove("transactions", id)]
 }

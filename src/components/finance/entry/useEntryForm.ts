@@ -32,7 +32,10 @@ export function useEntryForm(draft: TransactionDraft): EntryForm {
   const country = useCountry()
   const today = useToday()
   const [initial] = useState(() => transactionFormValues(store.records(), draft, country, today))
-  const [picked, setPicked] = useState<Partial<Values>>(draft)
+  const [picked, setPicked] = useState<Partial<Values>>({
+    accountId: draft.accountId,
+    categoryId: draft.categoryId ?? undefined,
+  })
   const { control, handleSubmit, getValues, setValue, clearErrors } = useForm({
     resolver: zodResolver(transactionFormSchema(country, draft)),
     defaultValues: initial,
@@ -45,8 +48,9 @@ export function useEntryForm(draft: TransactionDraft): EntryForm {
     if (type === "transfer") return
     const records = store.records()
     const habit = recallPayee(records, note, type)
-    const own = records.categories.get(picked.categoryId)
-    setValue("categoryId", own?.type === type ? own.id : (habit?.categoryId ?? null), AS_EDIT)
+    const keepsPick =
+      picked.categoryId === null || records.categories.get(picked.categoryId)?.type === type
+    setValue("categoryId", (keepsPick ? picked : habit)?.categoryId ?? null, AS_EDIT)
     if (!picked.accountId) setValue("accountId", habit?.accountId ?? initial.accountId, AS_EDIT)
   }
 
