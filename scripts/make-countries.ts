@@ -18,6 +18,8 @@ const LATIN_SYMBOLS: Record<string, string> = {
   QAR: "QR",
   TND: "DT",
 }
+// CLDR rounds these to whole units, but ISO 4217 gives them two decimals and banks print them.
+const BANKED_WITH_DECIMALS = ["AFN", "ALL", "PKR", "RSD"]
 const RIGHT_TO_LEFT = /[\u0590-\u07bf\ufb1d-\ufdff]/
 
 function describe(code: string, name: string, currency: string): Country {
@@ -43,7 +45,9 @@ function describe(code: string, name: string, currency: string): Country {
     code,
     name,
     currency,
-    decimals: format().resolvedOptions().maximumFractionDigits ?? 2,
+    decimals: BANKED_WITH_DECIMALS.includes(currency)
+      ? 2
+      : (format().resolvedOptions().maximumFractionDigits ?? 2),
     symbol: symbol.replace(/\s/g, " "),
     symbolAfter: order.indexOf("currency") > order.indexOf("integer"),
     symbolSpaced: order.includes("literal"),
