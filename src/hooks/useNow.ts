@@ -10,6 +10,6 @@ export function useNow(): Date {
   return useProvided(NowContext)
 }
 
-export function useToday(): string {
+export function useCurrentDay(): string {
   return useProvided(TodayContext)
 }

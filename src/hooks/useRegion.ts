@@ -1,7 +1,7 @@
 import { createDateFormat, type DateFormat } from "@/lib/dates/format"
 import { countryOf, type Country } from "@/lib/money/country"
 
-import { useToday } from "./useNow"
+import { useCurrentDay } from "./useNow"
 import { useStoreState } from "./useRecords"
 
 export function useCountry(): Country {
@@ -9,5 +9,5 @@ export function useCountry(): Country {
 }
 
 export function useDateFormat(): DateFormat {
-  return createDateFormat(useCountry().code, useToday())
+  return createDateFormat(useCountry().code, useCurrentDay())
 }

@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card"
 import { Icon } from "@/components/ui/Icon"
 import { useLedger } from "@/hooks/finance/useLedger"
 import { useShownMonth } from "@/hooks/finance/useShownMonth"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useDateFormat } from "@/hooks/useRegion"
 import { monthOf } from "@/lib/dates/days"
 import { headlineOf, monthBudget } from "@/lib/finance/budgets"
@@ -20,7 +20,7 @@ import { Figure } from "./Figure"
 export function MoneyCard(): ReactElement {
   const openModule = useOpenModule()
   const format = useDateFormat()
-  const month = monthOf(useToday())
+  const month = monthOf(useCurrentDay())
   const [, showMonth] = useShownMonth()
   const ledger = useLedger()
   const { balance } = monthTotals(ledger.transactions, month)

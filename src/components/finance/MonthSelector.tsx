@@ -3,7 +3,7 @@ import { Pressable, useWindowDimensions, View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
 import { useShownMonth } from "@/hooks/finance/useShownMonth"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useDateFormat } from "@/hooks/useRegion"
 import { addMonths } from "@/lib/dates/days"
 
@@ -15,7 +15,7 @@ const LONGEST_NAME_WIDTH = 112
 
 export function MonthSelector(): ReactElement {
   const format = useDateFormat()
-  const thisYear = useToday().slice(0, 4)
+  const thisYear = useCurrentDay().slice(0, 4)
   const { fontScale } = useWindowDimensions()
   const [month, show] = useShownMonth()
   const [room, setRoom] = useState(Infinity)

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button"
 import { Chip } from "@/components/ui/Chip"
 import { Text } from "@/components/ui/Text"
 import { openSheet, type CloseSheet } from "@/hooks/sheets"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useDateFormat } from "@/hooks/useRegion"
 import { addMonths, monthOf } from "@/lib/dates/days"
 
@@ -24,7 +24,7 @@ function MonthSheet({
   close: CloseSheet<string>
 }): ReactElement {
   const format = useDateFormat()
-  const today = useToday()
+  const today = useCurrentDay()
   const [year, setYear] = useState(Number(current.slice(0, 4)))
   const months = Array.from({ length: 12 }, (_, offset) => addMonths(`${year}-01`, offset))
   return (

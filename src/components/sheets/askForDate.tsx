@@ -8,7 +8,7 @@ import { Chip, ChipRow } from "@/components/ui/Chip"
 import { RaisedButton } from "@/components/ui/RaisedButton"
 import { openSheet, type CloseSheet } from "@/hooks/sheets"
 import { useColors, useHue } from "@/hooks/useColors"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useDateFormat } from "@/hooks/useRegion"
 import { useServices } from "@/hooks/useServices"
 import { comingDays, type DayChoice } from "@/lib/dates/days"
@@ -43,7 +43,7 @@ function DateSheet({
   const { DatePicker } = useServices()
   const { theme } = useUniwind()
   const accentColor = useColors()[`${useHue()}-ink`]
-  const today = useToday()
+  const today = useCurrentDay()
   const format = useDateFormat()
   const isDate = mode === "date"
   const [picked, setPicked] = useState(value ?? (isDate ? today : USUAL_TIMES[0]))

@@ -10,7 +10,7 @@ import { Chip, ChipRow } from "@/components/ui/Chip"
 import { Icon } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
 import { useCommit } from "@/hooks/useCommit"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { comingDays } from "@/lib/dates/days"
 import { newId } from "@/lib/ids"
 import { saveTask } from "@/lib/tasks/actions"
@@ -19,7 +19,7 @@ import { taskTitleSchema } from "@/lib/tasks/form"
 /** Adds tasks one after another: the keyboard and the chosen day stay for the next. */
 export function AddTaskRow(): ReactElement {
   const commit = useCommit()
-  const days = comingDays(useToday())
+  const days = comingDays(useCurrentDay())
   const input = useRef<TextInput>(null)
   const [isOpen, setIsOpen] = useState(false)
   const [text, setText] = useState("")

@@ -10,7 +10,7 @@ import {
 import { AccessibilityInfo } from "react-native"
 import type { z } from "zod"
 
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useCountry } from "@/hooks/useRegion"
 import type { Outcome } from "@/lib/calculators/outcome"
 
@@ -35,7 +35,7 @@ export function useCalculation<Values extends FieldValues, Result extends Outcom
     reValidateMode: "onSubmit",
   })
   const values = useWatch({ control }) as Values
-  const inputs = JSON.stringify([values, useCountry().code, useToday()])
+  const inputs = JSON.stringify([values, useCountry().code, useCurrentDay()])
   const [last, setLast] = useState<{ inputs: string; outcome: Result } | null>(null)
 
   // An error can rest on several fields, so any edit withdraws it until the next Calculate.

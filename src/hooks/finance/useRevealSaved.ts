@@ -1,5 +1,5 @@
 import { showNotice } from "@/hooks/notices"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useDateFormat } from "@/hooks/useRegion"
 import { monthOf } from "@/lib/dates/days"
 
@@ -8,7 +8,7 @@ import { useShownMonth } from "./useShownMonth"
 /** Turns Finance to the month of a new or moved entry, and says so if it might seem to be missing. */
 export function useRevealSaved(): (date: string, earlierDate?: string) => void {
   const format = useDateFormat()
-  const thisMonth = monthOf(useToday())
+  const thisMonth = monthOf(useCurrentDay())
   const [shown, show] = useShownMonth()
   return (date, earlierDate) => {
     const month = monthOf(date)

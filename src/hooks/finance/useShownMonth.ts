@@ -1,6 +1,6 @@
 import { create } from "zustand"
 
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { monthOf } from "@/lib/dates/days"
 
 // Null follows the calendar, so the screens move on when a new month begins.
@@ -8,7 +8,7 @@ const useChosenMonth = create<string | null>(() => null)
 
 /** The month that Finance, Budget and Analysis all show. */
 export function useShownMonth(): [month: string, show: (month: string) => void] {
-  const thisMonth = monthOf(useToday())
+  const thisMonth = monthOf(useCurrentDay())
   const month = useChosenMonth() ?? thisMonth
   return [month, chosen => choose(chosen === thisMonth ? null : chosen)]
 }

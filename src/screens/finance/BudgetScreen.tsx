@@ -15,14 +15,14 @@ import { SectionHeading } from "@/components/ui/SectionHeading"
 import { Text } from "@/components/ui/Text"
 import { useLedger } from "@/hooks/finance/useLedger"
 import { useShownMonth } from "@/hooks/finance/useShownMonth"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useCountry } from "@/hooks/useRegion"
 import { dailyAllowance, monthBudget } from "@/lib/finance/budgets"
 import { formatMoney } from "@/lib/money/format"
 
 export function BudgetScreen(): ReactElement {
   const country = useCountry()
-  const today = useToday()
+  const today = useCurrentDay()
   const [month] = useShownMonth()
   const budget = monthBudget(useLedger(), month)
   const edit = useLimitEditor(month)

@@ -19,7 +19,7 @@ import { IconButton } from "@/components/ui/IconButton"
 import { SlidingSwitch } from "@/components/ui/SlidingSwitch"
 import { useRevealSaved } from "@/hooks/finance/useRevealSaved"
 import { useCommit } from "@/hooks/useCommit"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useRecordStore } from "@/hooks/useRecords"
 import { recentDays } from "@/lib/dates/days"
 import type { TransactionDraft } from "@/lib/finance/transactionForm"
@@ -33,7 +33,7 @@ export function TransactionFormScreen({
 }: StaticScreenProps<Params>): ReactElement {
   const store = useRecordStore()
   const commit = useCommit()
-  const today = useToday()
+  const today = useCurrentDay()
   const revealSaved = useRevealSaved()
   // The id is fixed for the life of the form, so saving twice makes one record.
   const [id] = useState(() => params.id ?? newId())

@@ -11,13 +11,13 @@ import { TodayTasks } from "@/components/tasks/TodayTasks"
 import { Screen } from "@/components/ui/Screen"
 import { Scroll } from "@/components/ui/Scroll"
 import { Tile, TileGrid } from "@/components/ui/Tile"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useDateFormat } from "@/hooks/useRegion"
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation()
   const openModule = useOpenModule()
-  const title = useDateFormat().longDay(useToday())
+  const title = useDateFormat().longDay(useCurrentDay())
   return (
     <Screen
       title={title}

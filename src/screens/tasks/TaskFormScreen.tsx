@@ -16,7 +16,7 @@ import { TaskReminderField } from "@/components/tasks/TaskReminderField"
 import { ChipRow } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
 import { useCommit } from "@/hooks/useCommit"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useRecordStore } from "@/hooks/useRecords"
 import { useServices } from "@/hooks/useServices"
 import { newId } from "@/lib/ids"
@@ -29,7 +29,7 @@ export function TaskFormScreen({
 }: StaticScreenProps<{ id?: string; draft?: PlanDraft }>): ReactElement {
   const store = useRecordStore()
   const commit = useCommit()
-  const today = useToday()
+  const today = useCurrentDay()
   const { clock } = useServices()
   // The id is fixed for the life of the form, so saving twice makes one record.
   const [id] = useState(() => params.id ?? newId())

@@ -5,14 +5,14 @@ import { DateChip } from "@/components/form/DateChip"
 import { Field } from "@/components/form/Field"
 import { ChipRow } from "@/components/ui/Chip"
 import { useCalculation } from "@/hooks/calculators/useCalculation"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useCountry, useDateFormat } from "@/hooks/useRegion"
 import { ageSchema } from "@/lib/calculators/age"
 
 import { CalculatorFrame } from "../CalculatorFrame"
 
 export function AgeCalculator(): ReactElement {
-  const today = useToday()
+  const today = useCurrentDay()
   const schema = ageSchema(useCountry(), useDateFormat())
   const { control, outcome, calculate } = useCalculation(schema, { birth: "", on: today })
   const dates = [

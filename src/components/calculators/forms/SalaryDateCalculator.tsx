@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { Field } from "@/components/form/Field"
 import { SlidingSwitch } from "@/components/ui/SlidingSwitch"
 import { useCalculation } from "@/hooks/calculators/useCalculation"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useCountry, useDateFormat } from "@/hooks/useRegion"
 import { salaryDateSchema } from "@/lib/calculators/salaryDate"
 
@@ -18,7 +18,7 @@ const RULES = [
 ] as const
 
 export function SalaryDateCalculator(): ReactElement {
-  const schema = salaryDateSchema(useCountry(), useDateFormat(), useToday())
+  const schema = salaryDateSchema(useCountry(), useDateFormat(), useCurrentDay())
   const { control, values, setValue, ...calculation } = useCalculation(schema, {
     payDay: "",
     rule: "friday",

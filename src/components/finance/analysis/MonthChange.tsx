@@ -7,7 +7,7 @@ import { View } from "react-native"
 import { Card } from "@/components/ui/Card"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useCountry, useDateFormat } from "@/hooks/useRegion"
 import type { MonthTotals } from "@/lib/finance/month"
 import { formatMoney, formatShare } from "@/lib/money/format"
@@ -25,7 +25,7 @@ interface Props {
 export function MonthChange({ type, before, now }: Props): ReactElement {
   const country = useCountry()
   const earlier = useDateFormat().month(before.month)
-  const isUnderWay = useToday().startsWith(now.month)
+  const isUnderWay = useCurrentDay().startsWith(now.month)
   const change = now[type] - before[type]
   const size = change < 0n ? -change : change
   const share = before[type] > 0n ? ` (${formatShare(size, before[type], country)})` : ""

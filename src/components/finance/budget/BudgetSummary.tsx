@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button"
 import { Card } from "@/components/ui/Card"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Text } from "@/components/ui/Text"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useCountry } from "@/hooks/useRegion"
 import { dailyAllowance, headlineOf, type MonthBudget } from "@/lib/finance/budgets"
 import { formatMoney } from "@/lib/money/format"
@@ -22,7 +22,7 @@ interface Props {
 
 export function BudgetSummary({ month, budget, onEdit }: Props): ReactElement {
   const country = useCountry()
-  const today = useToday()
+  const today = useCurrentDay()
   const headline = headlineOf(budget)
   const button = (
     <Button

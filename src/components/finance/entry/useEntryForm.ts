@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { useEffect, useState } from "react"
 import { useForm, type UseFormReturn } from "react-hook-form"
 
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useRecordStore } from "@/hooks/useRecords"
 import { useCountry } from "@/hooks/useRegion"
 import { preparePayees, recallPayee } from "@/lib/finance/payees"
@@ -30,7 +30,7 @@ interface EntryForm extends Pick<
 export function useEntryForm(draft: TransactionDraft): EntryForm {
   const store = useRecordStore()
   const country = useCountry()
-  const today = useToday()
+  const today = useCurrentDay()
   const [initial] = useState(() => transactionFormValues(store.records(), draft, country, today))
   const [picked, setPicked] = useState<Partial<Values>>({
     accountId: draft.accountId,

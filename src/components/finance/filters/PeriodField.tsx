@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { DateChip } from "@/components/form/DateChip"
 import { Field } from "@/components/form/Field"
 import { Chip, ChipRow } from "@/components/ui/Chip"
-import { useToday } from "@/hooks/useNow"
+import { useCurrentDay } from "@/hooks/useNow"
 import { useRecords } from "@/hooks/useRecords"
 import { useDateFormat } from "@/hooks/useRegion"
 import { recentDays } from "@/lib/dates/days"
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function PeriodField({ value, onChange }: Props): ReactElement {
-  const today = useToday()
+  const today = useCurrentDay()
   const format = useDateFormat()
   const choices = usualPeriods(useRecords(records => records.transactions).all(), today)
   const [chosen, setChosen] = useState(
