@@ -15,6 +15,8 @@ export function newNote(now: Date, fields: Partial<Note>): Note {
     locked: false,
     createdAt: stamp,
     updatedAt: stamp,
+    folderId: null,
+    trash: null,
     ...fields,
   }
 }

@@ -7,9 +7,11 @@ import type { Table } from "./table"
 /** The one list that storage, backup and restore go by. */
 export const collectionNames = [
   "notes",
+  "folders",
   "tasks",
   "reminders",
   "vaultDocs",
+  "attachments",
   "accounts",
   "categories",
   "transactions",

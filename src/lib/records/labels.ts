@@ -3,9 +3,11 @@ import type { CollectionName } from "./collections"
 /** What the owner calls each collection. */
 export const collectionLabels: Record<CollectionName, string> = {
   notes: "Notes",
+  folders: "Folders",
   tasks: "Tasks",
   reminders: "Reminders",
   vaultDocs: "Documents",
+  attachments: "Attachments",
   accounts: "Accounts",
   categories: "Categories",
   transactions: "Transactions",

@@ -20,9 +20,16 @@ export type Link = {
 
 /** Every reference between records. A field that is listed twice points into either collection. */
 export const links: readonly Link[] = [
+  { from: "notes", field: "folderId", to: "folders", onDelete: "clear" },
+  { from: "tasks", field: "noteId", to: "notes", onDelete: "clear" },
+  { from: "attachments", field: "ownerId", to: "notes", onDelete: "delete" },
+  { from: "attachments", field: "ownerId", to: "tasks", onDelete: "delete" },
+  { from: "attachments", field: "ownerId", to: "transactions", onDelete: "delete" },
+  { from: "attachments", field: "docId", to: "vaultDocs", onDelete: "delete" },
   { from: "tasks", field: "reminderId", to: "reminders", onDelete: "clear" },
   { from: "reminders", field: "linkedId", to: "tasks", onDelete: "delete" },
   { from: "reminders", field: "linkedId", to: "transactions", onDelete: "clear" },
+  { from: "reminders", field: "linkedId", to: "vaultDocs", onDelete: "delete" },
   { from: "transactions", field: "accountId", to: "accounts", onDelete: "refuse" },
   { from: "transactions", field: "toAccountId", to: "accounts", onDelete: "refuse" },
   { from: "transactions", field: "categoryId", to: "categories", onDelete: "clear" },

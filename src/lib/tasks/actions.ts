@@ -19,6 +19,7 @@ export function newTask(now: Date, fields: Partial<Task>): Task {
     done: false,
     doneAt: null,
     reminderId: null,
+    noteId: null,
     remindBefore: null,
     repeat: "none",
     repeatFrom: null,

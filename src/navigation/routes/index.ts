@@ -3,18 +3,24 @@ import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { TabParams } from "../Tabs"
 import { calculatorRoutes } from "./calculators"
 import { financeRoutes } from "./finance"
+import { homeRoutes } from "./home"
 import { noteRoutes } from "./notes"
+import { noteTransferRoutes } from "./noteTransfer"
 import { planningRoutes } from "./planning"
 import { settingsRoutes } from "./settings"
+import { statementRoutes } from "./statements"
 import { vaultRoutes } from "./vault"
 
 /** The screens pushed over the tabs. Each is behind a function, so it loads when first opened. */
 export const pushedRoutes = {
   ...calculatorRoutes,
   ...financeRoutes,
+  ...homeRoutes,
   ...noteRoutes,
+  ...noteTransferRoutes,
   ...planningRoutes,
   ...settingsRoutes,
+  ...statementRoutes,
   ...vaultRoutes,
 }
 

@@ -31,6 +31,8 @@ export const transactionSchema = z.object({
   toAccountId: idField.nullable(),
   date: dayField,
   note: z.string(),
+  /** Identifies its statement row, so that importing that again adds nothing. */
+  importKey: z.string().optional(),
 })
 
 export const budgetSchema = z.object({

@@ -18,6 +18,8 @@ export const taskSchema = z.object({
   repeat: z.enum(repeats),
   /** Where the series is counted from, so that a short month or a late day doesn't shift it. */
   repeatFrom: z.object({ dueDate: dayField, dueTime: timeField.nullable() }).nullable(),
+  /** The note that it was made from. */
+  noteId: idField.nullable(),
   createdAt: instantField,
 })
 
