@@ -2,6 +2,7 @@ import { UserFacingError } from "@/lib/errors"
 import { newId } from "@/lib/ids"
 import { put, remove, update, type Action } from "@/lib/records/changes"
 import type { Note } from "@/lib/records/schemas/note"
+import { justTrashed } from "@/lib/trash/mark"
 
 import { lengthProblem, type NoteText } from "./limits"
 
@@ -52,6 +53,7 @@ export function setNotePinned(id: string, pinned: boolean): Action {
   return records => update(records, "notes", id, { pinned })
 }
 
+/** Moves the note to Trash. */
 export function deleteNote(id: string): Action {
-  return () => [remove("notes", id)]
+  return (records, now) => update(records, "notes", id, { trash: justTrashed(now) })
 }

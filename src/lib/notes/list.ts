@@ -1,7 +1,7 @@
 import { compareText } from "@/lib/lists"
 import type { Note } from "@/lib/records/schemas/note"
 import type { Table } from "@/lib/records/table"
-import { sortedView } from "@/lib/records/views"
+import { cached, sortedView } from "@/lib/records/views"
 import { createTableSearch } from "@/lib/search/tableSearch"
 
 export const noteSearch = createTableSearch<Note>(note =>
@@ -15,9 +15,13 @@ const inOrder = sortedView<Note>(
     compareText(a.id, b.id)
 )
 
-/** The notes that match the query: pinned first, then the most recently changed. */
-export function listNotes(notes: Table<Note>, query: string): readonly Note[] {
-  if (query.trim() === "") return inOrder(notes)
+const outsideTrash = cached((notes: Table<Note>) => inOrder(notes).filter(note => !note.trash))
+
+/** The notes outside Trash that match the query: pinned first, then the most recently changed. */
+export function listNotes(notes: Table<Note>, query: string, folderId?: string): readonly Note[] {
+  const all = outsideTrash(notes)
+  const inFolder = folderId ? all.filter(note => note.folderId === folderId) : all
+  if (query.trim() === "") return inFolder
   const matches = new Set(noteSearch.find(notes, query))
-  return inOrder(notes).filter(note => matches.has(note))
+  return inFolder.filter(note => matches.has(note))
 }
