@@ -1,1 +1,5 @@
-export const noteTransferRoutes = {}
+import { NoteTransferScreen } from "@/screens/noteTransfer/NoteTransferScreen"
+
+export const noteTransferRoutes = {
+  NoteTransfer: () => NoteTransferScreen,
+}
