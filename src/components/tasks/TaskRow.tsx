@@ -5,6 +5,7 @@ import RepeatIcon from "lucide-react-native/icons/repeat"
 import type { ReactElement } from "react"
 import { Pressable, View } from "react-native"
 
+import { AttachmentMark } from "@/components/attachments/AttachmentMark"
 import { Fact, Facts } from "@/components/reminders/Facts"
 import { Checkbox } from "@/components/ui/Checkbox"
 import { classes } from "@/components/ui/classes"
@@ -61,6 +62,7 @@ export function TaskRow({ task, group }: { task: Task; group: TaskGroup }): Reac
               <Icon icon={Bell} size={14} color="muted-foreground" />
             </View>
           )}
+          <AttachmentMark ownerId={id} />
         </Facts>
       </Pressable>
     </View>

@@ -17,7 +17,7 @@ import { lookOf } from "./documentLooks"
 interface Props {
   doc: VaultDoc
   onOpen(doc: VaultDoc): void
-  onMenu(doc: VaultDoc): void
+  onMenu?(doc: VaultDoc): void
 }
 
 export function DocumentRow({ doc, onOpen, onMenu }: Props): ReactElement {
@@ -35,12 +35,14 @@ export function DocumentRow({ doc, onOpen, onMenu }: Props): ReactElement {
         )
       }
       control={
-        <IconButton
-          icon={EllipsisVertical}
-          label={`Options for ${doc.name}`}
-          color="muted-foreground"
-          onPress={() => onMenu(doc)}
-        />
+        onMenu && (
+          <IconButton
+            icon={EllipsisVertical}
+            label={`Options for ${doc.name}`}
+            color="muted-foreground"
+            onPress={() => onMenu(doc)}
+          />
+        )
       }
       onPress={() => onOpen(doc)}
     />

@@ -23,6 +23,9 @@ const PHOTO_SOURCES = [
 /** Each gives the documents that arrived, after telling the owner about any that didn't. */
 export interface AddDocuments {
   fromFiles(): Promise<VaultDoc[]>
+  fromCamera(): Promise<VaultDoc[]>
+  fromLibrary(): Promise<VaultDoc[]>
+  /** Asks whether from the camera or the library. */
   fromPhotos(): Promise<VaultDoc[]>
 }
 
@@ -59,11 +62,16 @@ export function useAddDocuments(): AddDocuments {
     return []
   }
 
+  const fromCamera = (): Promise<VaultDoc[]> => add(takePhoto)
+  const fromLibrary = (): Promise<VaultDoc[]> => add(photos.pick)
   return {
+    fromCamera,
+    fromLibrary,
     fromFiles: () => add(() => filePicker.pickFiles({ multiple: true })),
     async fromPhotos() {
       const source = await askToChoose({ title: "Add a photo", options: PHOTO_SOURCES })
-      return source ? add(source === "camera" ? takePhoto : photos.pick) : []
+      if (!source) return []
+      return source === "camera" ? fromCamera() : fromLibrary()
     },
   }
 }

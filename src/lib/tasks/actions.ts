@@ -1,3 +1,4 @@
+import { copyAttachments } from "@/lib/attachments/actions"
 import { dayOf, timeOf } from "@/lib/dates/days"
 import { UserFacingError } from "@/lib/errors"
 import { newId } from "@/lib/ids"
@@ -63,7 +64,8 @@ function withSeries(task: Task, before: Task): Task {
 
 /** Ticking a task silences its reminders, and brings the next of a series. */
 export function setTaskDone(id: string, done: boolean): Action {
-  return ({ tasks, reminders }, now) => {
+  return (records, now) => {
+    const { tasks, reminders } = records
     const task = tasks.get(id)
     if (!task || task.done === done) return []
     const next = done ? nextInSeries(task, reminderOf(task, reminders), now) : null
@@ -84,6 +86,7 @@ export function setTaskDone(id: string, done: boolean): Action {
       put("tasks", { ...task, ...NO_SERIES, done, doneAt: done ? now.toISOString() : null }),
       ...followed,
       ...(next ? putWithReminder(next.task, next.remindAt, undefined, now) : []),
+      ...(next ? copyAttachments(records, id, next.task.id) : []),
     ]
   }
 }

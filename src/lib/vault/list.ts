@@ -4,13 +4,21 @@ import type { VaultDoc } from "@/lib/records/schemas/vaultDoc"
 import type { Table } from "@/lib/records/table"
 import { cached, sortedView } from "@/lib/records/views"
 import { fold } from "@/lib/search/fold"
-import { createTableSearch } from "@/lib/search/tableSearch"
+import { createTableSearch, type TableSearch } from "@/lib/search/tableSearch"
 
 import { fileNameOf } from "./kinds"
 
 export type VaultSort = Settings["vaultSort"]
 
-export const documentSearch = createTableSearch(fileNameOf)
+const isInVault = (doc: VaultDoc): boolean => !doc.trash
+const withoutTrashed = cached((docs: readonly VaultDoc[]) => docs.filter(isInVault))
+const nameSearch = createTableSearch(fileNameOf)
+
+/** Leaves out what is in Trash, as `listDocuments` does. */
+export const documentSearch: TableSearch<VaultDoc> = {
+  ...nameSearch,
+  find: (docs, query) => nameSearch.find(docs, query).filter(isInVault),
+}
 
 // Numbers are padded so that "Scan 2" comes before "Scan 10".
 const sortName = cached((doc: VaultDoc) =>
@@ -30,7 +38,7 @@ export function listDocuments(
   query: string,
   sort: VaultSort
 ): readonly VaultDoc[] {
-  const sorted = ORDERS[sort](docs)
+  const sorted = withoutTrashed(ORDERS[sort](docs))
   if (query.trim() === "") return sorted
   const matches = new Set(documentSearch.find(docs, query))
   return sorted.filter(doc => matches.has(doc))

@@ -64,6 +64,8 @@ export async function sealDocument(
     sizeBytes,
     filePath,
     addedAt: clock.now().toISOString(),
+    expiresOn: null,
+    trash: null,
     ...withoutPassword(key),
   }
 }

@@ -4,6 +4,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { useState, type ReactElement } from "react"
 import { useForm, useWatch } from "react-hook-form"
 
+import { AttachmentChips } from "@/components/attachments/AttachmentChips"
 import { DateChip } from "@/components/form/DateChip"
 import { Field } from "@/components/form/Field"
 import { FormScreen } from "@/components/form/FormScreen"
@@ -12,9 +13,11 @@ import { useDiscardGuard } from "@/components/form/useDiscardGuard"
 import { useFieldChanges } from "@/components/form/useFieldChanges"
 import { RepeatField } from "@/components/reminders/RepeatField"
 import { modules } from "@/components/shell/modules"
+import { SourceNoteField } from "@/components/tasks/SourceNoteField"
 import { TaskReminderField } from "@/components/tasks/TaskReminderField"
 import { ChipRow } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
+import { usePendingAttachments } from "@/hooks/attachments/usePendingAttachments"
 import { useCommit } from "@/hooks/useCommit"
 import { useCurrentDay } from "@/hooks/useNow"
 import { useRecordStore } from "@/hooks/useRecords"
@@ -47,10 +50,11 @@ export function TaskFormScreen({
     name: ["dueDate", "dueTime", "repeat", "reminder"],
   })
   const change = useFieldChanges(form)
-  const leave = useDiscardGuard(formState.isDirty)
+  const attachments = usePendingAttachments(id)
+  const leave = useDiscardGuard(formState.isDirty || attachments.isDirty)
 
   const save = handleSubmit(async fields => {
-    if (await commit(saveTask(id, fields))) leave()
+    if (await commit(attachments.saveWith(saveTask(id, fields)))) leave()
   })
   async function deleteThisTask(): Promise<void> {
     if (await commit(deleteTask(id), { undo: "Task deleted" })) leave()
@@ -75,6 +79,7 @@ export function TaskFormScreen({
         autoFocus={!existing}
         onSubmitEditing={save}
       />
+      <SourceNoteField taskId={id} />
       <Field label="Due">
         <ChipRow>
           <DateChip
@@ -106,6 +111,11 @@ export function TaskFormScreen({
         />
       )}
       <TextField control={control} name="notes" label="Notes" multiline />
+      <Field label="Attachments">
+        <ChipRow>
+          <AttachmentChips label="Attach" pending={attachments} />
+        </ChipRow>
+      </Field>
     </FormScreen>
   )
 }

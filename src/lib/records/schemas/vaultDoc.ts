@@ -1,7 +1,8 @@
 import { z } from "zod"
 
-import { idField, instantField } from "./fields"
+import { dayField, idField, instantField } from "./fields"
 import { costField, hashField, keyField, saltField } from "./secrets"
+import { trashField } from "./trash"
 
 export const vaultDocSchema = z.object({
   id: idField,
@@ -17,6 +18,9 @@ export const vaultDocSchema = z.object({
   salt: saltField.nullable(),
   cost: costField.nullable(),
   addedAt: instantField,
+  /** The last day on which it is valid. */
+  expiresOn: dayField.nullable(),
+  trash: trashField.nullable(),
 })
 
 export type VaultDoc = z.infer<typeof vaultDocSchema>
