@@ -18,9 +18,11 @@ export async function askForDocumentKey(
 }
 
 /** A protected document takes its password or, failing that, a typed confirmation. */
-export async function askToDeleteDocument(doc: VaultDoc): Promise<boolean> {
+export async function askToDeleteDocument(
+  doc: VaultDoc,
+  question: { title: string; message: string; confirmLabel: string }
+): Promise<boolean> {
   const lock = passwordLockOf(doc)
-  const question = { title: "Delete this document?", message: doc.name, confirmLabel: "Delete" }
   if (!lock) return askToConfirm({ ...question, isDestructive: true })
   const answer = await askForPassword({
     ...question,

@@ -1,3 +1,4 @@
+import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import Download from "lucide-react-native/icons/download"
 import Lock from "lucide-react-native/icons/lock"
 import LockOpen from "lucide-react-native/icons/lock-open"
@@ -8,6 +9,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { askForNewPassword } from "@/components/locks/askForNewPassword"
 import { askForText } from "@/components/sheets/askForText"
 import { showMenu } from "@/components/sheets/showMenu"
+import type { Detail } from "@/components/ui/DetailsTable"
 import { showNotice } from "@/hooks/notices"
 import { useCommit } from "@/hooks/useCommit"
 import { useRecordStore } from "@/hooks/useRecords"
@@ -17,13 +19,16 @@ import { VIEWER_FOLDER } from "@/lib/files/outgoing"
 import { formatBytes } from "@/lib/files/size"
 import { discardFile } from "@/lib/files/streams"
 import type { VaultDoc } from "@/lib/records/schemas/vaultDoc"
+import { ringTime } from "@/lib/reminders/timing"
 import { wrapKey } from "@/lib/sealing/keys"
+import { TRASH_DAYS } from "@/lib/trash/mark"
 import {
   deleteDocument,
   removeDocumentPassword,
   renameDocument,
   setDocumentPassword,
 } from "@/lib/vault/actions"
+import { upcomingReminderOf } from "@/lib/vault/expiryReminder"
 import { typeLabelOf } from "@/lib/vault/kinds"
 import { MIN_DOCUMENT_PASSWORD } from "@/lib/vault/limits"
 import { bareKeyOf, isProtected } from "@/lib/vault/password"
@@ -31,6 +36,7 @@ import { bareKeyOf, isProtected } from "@/lib/vault/password"
 import { askForDocumentKey, askToDeleteDocument } from "./documentGate"
 import { lookOf } from "./documentLooks"
 import { useDocumentAccess } from "./useDocumentAccess"
+import { useExpiryEditor } from "./useExpiryEditor"
 
 export function useDocumentMenu(): (doc: VaultDoc) => Promise<void> {
   const { cryptography, files } = useServices()
@@ -38,6 +44,7 @@ export function useDocumentMenu(): (doc: VaultDoc) => Promise<void> {
   const commit = useCommit()
   const format = useDateFormat()
   const access = useDocumentAccess()
+  const editExpiry = useExpiryEditor()
 
   const rename = (doc: VaultDoc): Promise<boolean> =>
     askForText({
@@ -68,9 +75,23 @@ export function useDocumentMenu(): (doc: VaultDoc) => Promise<void> {
   }
 
   async function remove(doc: VaultDoc): Promise<void> {
-    if (!(await askToDeleteDocument(doc))) return
-    await commit(deleteDocument(doc.id), { undo: "Document deleted" })
+    const isSure = await askToDeleteDocument(doc, {
+      title: "Delete this document?",
+      message: `“${doc.name}” stays in Trash for ${TRASH_DAYS} days.`,
+      confirmLabel: "Delete",
+    })
+    if (!isSure) return
+    await commit(deleteDocument(doc.id), { undo: "Moved to Trash" })
     await discardFile(files, VIEWER_FOLDER)
+  }
+
+  function expiryDetails({ id, expiresOn }: VaultDoc): Detail[] {
+    if (!expiresOn) return []
+    const reminder = upcomingReminderOf(store.records(), id)
+    return [
+      ["Expiry date", format.fullDay(expiresOn)],
+      ["Reminder", reminder ? format.instant(ringTime(reminder)) : "None"],
+    ]
   }
 
   return doc =>
@@ -81,9 +102,15 @@ export function useDocumentMenu(): (doc: VaultDoc) => Promise<void> {
         ["Type", typeLabelOf(doc)],
         ["Size", formatBytes(doc.sizeBytes)],
         ["Added", format.instant(doc.addedAt)],
+        ...expiryDetails(doc),
       ],
       items: [
         { label: "Rename", icon: Pencil, onPress: () => rename(doc) },
+        {
+          label: doc.expiresOn ? "Change expiry date" : "Set expiry date",
+          icon: CalendarClock,
+          onPress: () => editExpiry(doc),
+        },
         isProtected(doc)
           ? { label: "Remove password", icon: LockOpen, onPress: () => unprotect(doc) }
           : { label: "Set password", icon: Lock, onPress: () => protect(doc) },

@@ -1,6 +1,7 @@
 import { afterEach, expect, it, vi } from "vitest"
 
 import { createCopySweep } from "@/lib/files/plainCopies"
+import { deleteForever } from "@/lib/trash/actions"
 
 import { createTestPhone } from "../../../test/support/locks"
 import { deleteDocument } from "./actions"
@@ -43,7 +44,8 @@ it("at launch clears what a kill left, and adds the photo that was being taken",
 it("keeps a deleted file for as long as an undo can bring it back", async () => {
   const { phone, doc, paths, relaunch } = await phoneWithDocument()
   const { store } = await relaunch()
-  await store.commit(deleteDocument(doc.id), { undo: "Deleted" })
+  await store.commit(deleteDocument(doc.id))
+  await store.commit(deleteForever([doc.id]), { undo: "Deleted" })
   // The offer expires while the undo is being written.
   const { setMany } = phone.storage
   phone.storage.setMany = async entries => {
@@ -55,7 +57,7 @@ it("keeps a deleted file for as long as an undo can bring it back", async () => 
   await sweepOrphans(store, phone.files)
   expect(paths()).toEqual([doc.filePath])
 
-  await store.commit(deleteDocument(doc.id), { undo: "Deleted" })
+  await store.commit(deleteForever([doc.id]), { undo: "Deleted" })
   store.dropUndo()
   await vi.waitFor(() => expect(paths()).toEqual([]))
 })

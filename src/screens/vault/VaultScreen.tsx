@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native"
 import Camera from "lucide-react-native/icons/camera"
 import Plus from "lucide-react-native/icons/plus"
 import SearchX from "lucide-react-native/icons/search-x"
+import Trash from "lucide-react-native/icons/trash"
 import { useDeferredValue, useEffect, useState, type ReactElement } from "react"
 
 import { SearchBox } from "@/components/form/SearchBox"
@@ -21,6 +23,7 @@ import { useSingleRun } from "@/hooks/useSingleRun"
 import { documentSearch, listDocuments } from "@/lib/vault/list"
 
 export function VaultScreen(): ReactElement {
+  const navigation = useNavigation()
   const add = useAddDocuments()
   const addFiles = useSingleRun(add.fromFiles)
   const addPhotos = useSingleRun(add.fromPhotos)
@@ -37,10 +40,15 @@ export function VaultScreen(): ReactElement {
     <Screen
       title="Vault"
       hue={modules.Vault.hue}
-      actions={<IconButton icon={Camera} label="Add a photo" onPress={addPhotos} />}
+      actions={
+        <>
+          <IconButton icon={Camera} label="Add a photo" onPress={addPhotos} />
+          <IconButton icon={Trash} label="Trash" onPress={() => navigation.navigate("Trash")} />
+        </>
+      }
       mainAction={{ label: "Add", icon: Plus, onPress: addFiles }}
     >
-      {docs.size === 0 ? (
+      {listDocuments(docs, "", sort).length === 0 ? (
         <Scroll>
           <EmptyState
             icon={modules.Vault.icon}

@@ -1,8 +1,17 @@
 import { z } from "zod"
 
+import { repeats } from "@/lib/reminders/repeat"
+
 import { dayField, idField, instantField } from "./fields"
+import { wallClockField } from "./reminder"
 import { costField, hashField, keyField, saltField } from "./secrets"
 import { trashField } from "./trash"
+
+const heldReminderField = z.object({
+  title: z.string(),
+  firstAt: wallClockField,
+  repeat: z.enum(repeats),
+})
 
 export const vaultDocSchema = z.object({
   id: idField,
@@ -21,6 +30,9 @@ export const vaultDocSchema = z.object({
   /** The last day on which it is valid. */
   expiresOn: dayField.nullable(),
   trash: trashField.nullable(),
+  /** Its expiry reminder, while it is in Trash. */
+  heldReminder: heldReminderField.optional(),
 })
 
+export type HeldReminder = z.infer<typeof heldReminderField>
 export type VaultDoc = z.infer<typeof vaultDocSchema>
