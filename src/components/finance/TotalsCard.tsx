@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { Pressable, View } from "react-native"
 
+import { BillsLink } from "@/components/bills/BillsLink"
 import { Card } from "@/components/ui/Card"
 import { Text } from "@/components/ui/Text"
 import { useLedger } from "@/hooks/finance/useLedger"
@@ -45,6 +46,7 @@ export function TotalsCard({ month }: { month: string }): ReactElement {
           </Text>
         )}
       </Pressable>
+      <BillsLink month={month} />
     </Card>
   )
 }

@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { SectionHeading } from "@/components/ui/SectionHeading"
 import { useNow } from "@/hooks/useNow"
 import { useRecords } from "@/hooks/useRecords"
-import { groupReminders } from "@/lib/reminders/list"
+import { nextReminders } from "@/lib/reminders/list"
 
 import { DeliveryBanner } from "./DeliveryBanner"
 import { ReminderRow } from "./ReminderRow"
@@ -12,15 +12,16 @@ import { ReminderRow } from "./ReminderRow"
 const SHOWN = 3
 
 export function NextReminders(): ReactElement | null {
-  const { upcoming } = groupReminders(
+  const upcoming = nextReminders(
     useRecords(records => records.reminders),
-    useNow()
+    useNow(),
+    SHOWN
   )
   if (upcoming.length === 0) return null
   return (
     <View>
       <SectionHeading title="Next reminders" />
-      {upcoming.slice(0, SHOWN).map(reminder => (
+      {upcoming.map(reminder => (
         <ReminderRow key={reminder.id} reminder={reminder} />
       ))}
       <DeliveryBanner className="mx-4 mt-3" />

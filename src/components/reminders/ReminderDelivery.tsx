@@ -2,7 +2,6 @@ import AlarmClock from "lucide-react-native/icons/alarm-clock"
 import { useEffect, useState, type ReactElement, type ReactNode } from "react"
 
 import { askToConfirm } from "@/components/sheets/askToConfirm"
-import { useNotificationResponses } from "@/hooks/reminders/useNotificationResponses"
 import { PlannerContext } from "@/hooks/reminders/usePlanner"
 import { useNow } from "@/hooks/useNow"
 import { useRecordStore } from "@/hooks/useRecords"
@@ -11,6 +10,7 @@ import { createPlanner } from "@/lib/reminders/planner"
 import type { Services } from "@/lib/services"
 
 import { deliveryAdvice } from "./deliveryAdvice"
+import { useNotificationResponses } from "./useNotificationResponses"
 
 async function offerExactAlarms({ notifications, telemetry }: Services): Promise<void> {
   const { message, button } = deliveryAdvice.inexact

@@ -4,17 +4,19 @@ import RepeatIcon from "lucide-react-native/icons/repeat"
 import type { ReactElement } from "react"
 import { Pressable, View } from "react-native"
 
+import { BillState } from "@/components/bills/BillState"
 import { classes } from "@/components/ui/classes"
 import { IconBadge } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
-import { useOpenReminder } from "@/hooks/reminders/useOpenReminder"
 import { useDateFormat } from "@/hooks/useRegion"
+import { isBill } from "@/lib/bills/terms"
 import type { Reminder } from "@/lib/records/schemas/reminder"
 import { kindLabels, repeatLabels } from "@/lib/reminders/labels"
 import { ringTime } from "@/lib/reminders/timing"
 
 import { Fact, Facts } from "./Facts"
 import { kindLooks } from "./kindLooks"
+import { useOpenReminder } from "./useOpenReminder"
 
 export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   const openReminder = useOpenReminder()
@@ -42,6 +44,7 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
           {snoozedUntil !== null && <Fact icon={AlarmClock} text="Snoozed" />}
           {repeat !== "none" && <Fact icon={RepeatIcon} text={repeatLabels[repeat]} />}
           {status === "cancelled" && <Fact icon={Check} text="Task done" />}
+          {isBill(reminder) && <BillState reminder={reminder} />}
         </Facts>
       </View>
     </Pressable>

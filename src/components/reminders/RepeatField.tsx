@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 
 import { Field } from "@/components/form/Field"
+import { Chip, ChipRow } from "@/components/ui/Chip"
 import { SlidingSwitch } from "@/components/ui/SlidingSwitch"
 import { repeatLabels } from "@/lib/reminders/labels"
 import { repeats, type Repeat } from "@/lib/reminders/repeat"
@@ -11,13 +12,29 @@ interface Props {
   onChange(repeat: Repeat): void
 }
 
+const USUAL = repeats
+  .filter(repeat => repeat !== "yearly")
+  .map(repeat => ({ value: repeat, label: repeatLabels[repeat] }))
+
+/** Five choices don't fit a switch on a small phone, so with Yearly they are chips that wrap. */
 export function RepeatField({ value, offersYearly, onChange }: Props): ReactElement {
-  const options = repeats
-    .filter(repeat => offersYearly || repeat !== "yearly")
-    .map(repeat => ({ value: repeat, label: repeatLabels[repeat] }))
   return (
     <Field label="Repeat">
-      <SlidingSwitch label="Repeat" options={options} value={value} onChange={onChange} />
+      {offersYearly ? (
+        <ChipRow>
+          {repeats.map(repeat => (
+            <Chip
+              key={repeat}
+              role="radio"
+              label={repeatLabels[repeat]}
+              selected={repeat === value}
+              onPress={() => onChange(repeat)}
+            />
+          ))}
+        </ChipRow>
+      ) : (
+        <SlidingSwitch<Repeat> label="Repeat" options={USUAL} value={value} onChange={onChange} />
+      )}
     </Field>
   )
 }

@@ -1,6 +1,8 @@
+import { billsOf } from "@/lib/bills/terms"
 import { UserFacingError } from "@/lib/errors"
 import { hueNames } from "@/lib/hues"
 import { put, remove, update, type Action } from "@/lib/records/changes"
+import type { Records } from "@/lib/records/collections"
 import type { Category, Transaction } from "@/lib/records/schemas/finance"
 import type { Table } from "@/lib/records/table"
 import { cached, perPage } from "@/lib/records/views"
@@ -68,14 +70,21 @@ export function setCategoryHidden(id: string, hidden: boolean): Action {
   return records => update(records, "categories", id, { hidden })
 }
 
-export function isCategoryInUse({ transactions, budgets }: Ledger, id: string): boolean {
-  return categoryUses(transactions).has(id) || budgets.all().some(limit => limit.categoryId === id)
+export function isCategoryInUse(
+  { transactions, budgets, reminders }: Records,
+  id: string
+): boolean {
+  return (
+    categoryUses(transactions).has(id) ||
+    budgets.all().some(limit => limit.categoryId === id) ||
+    billsOf(reminders).some(({ bill }) => bill.categoryId === id)
+  )
 }
 
-/** Deletes one of the owner's categories. Its entries and budgets go to the heir. */
+/** Deletes one of the owner's categories. Its entries, bills and budgets go to the heir. */
 export function deleteCategory(id: string, heirId?: string): Action {
   return records => {
-    const { categories, transactions, budgets } = records
+    const { categories, transactions, budgets, reminders } = records
     const category = categories.get(id)
     if (!category) return []
     if (category.builtIn) throw new UserFacingError("A built-in category can only be hidden.")
@@ -88,6 +97,9 @@ export function deleteCategory(id: string, heirId?: string): Action {
         .all()
         .filter(entry => entry.categoryId === id)
         .map(entry => put("transactions", { ...entry, categoryId: heir.id })),
+      ...billsOf(reminders)
+        .filter(({ bill }) => bill.categoryId === id)
+        .map(each => put("reminders", { ...each, bill: { ...each.bill, categoryId: heir.id } })),
       ...moveLimits(budgets, id, heir.id),
       remove("categories", id),
     ]

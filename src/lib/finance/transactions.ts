@@ -1,5 +1,5 @@
 import { UserFacingError } from "@/lib/errors"
-import { moneyOf, type Money } from "@/lib/money/amount"
+import { moneyOf, type Money, type StoredAmount } from "@/lib/money/amount"
 import { put, remove, type Action } from "@/lib/records/changes"
 import type { Transaction } from "@/lib/records/schemas/finance"
 
@@ -15,7 +15,7 @@ export const typeLabels: Record<Transaction["type"], string> = {
 }
 
 /** Below zero for an expense. */
-export function signedAmount(entry: Transaction): Money {
+export function signedAmount(entry: StoredAmount & Pick<Transaction, "type">): Money {
   return entry.type === "expense" ? -moneyOf(entry) : moneyOf(entry)
 }
 
@@ -28,22 +28,39 @@ export function lastAccountId({
   return (accounts.get(last?.accountId) ?? accounts.all().at(0))?.id ?? ""
 }
 
+/** Where money comes from and goes to. */
+export type Route = Pick<Transaction, "type" | "categoryId" | "accountId" | "toAccountId">
+
+/** "Bank", or "Bank → Savings". */
+export function accountNames(
+  accounts: Ledger["accounts"],
+  { accountId, toAccountId }: Route
+): string {
+  return [accountId, toAccountId].flatMap(id => accounts.get(id)?.name ?? []).join(" → ")
+}
+
+/** Refuses a missing account or a wrong category, and drops what the type has no use for. */
+export function withCheckedRoute<Entry extends Route>(
+  { accounts, categories }: Pick<Ledger, "accounts" | "categories">,
+  entry: Entry
+): Entry {
+  const { type, accountId, toAccountId, categoryId } = entry
+  if (!accounts.get(accountId)) throw new UserFacingError("Choose an account.")
+  if (type === "transfer") {
+    if (!accounts.get(toAccountId) || toAccountId === accountId) {
+      throw new UserFacingError(SAME_ACCOUNT)
+    }
+    return { ...entry, categoryId: null }
+  }
+  if (categoryId && categories.get(categoryId)?.type !== type) {
+    throw new UserFacingError(`Choose an ${type} category.`)
+  }
+  return { ...entry, toAccountId: null }
+}
+
 /** Adds the transaction, or replaces the one with its id. */
 export function saveTransaction(transaction: Transaction): Action {
-  return ({ accounts, categories }) => {
-    const { type, accountId, toAccountId, categoryId } = transaction
-    if (!accounts.get(accountId)) throw new UserFacingError("Choose an account.")
-    if (type === "transfer") {
-      if (!accounts.get(toAccountId) || toAccountId === accountId) {
-        throw new UserFacingError(SAME_ACCOUNT)
-      }
-      return [put("transactions", { ...transaction, categoryId: null })]
-    }
-    if (categoryId && categories.get(categoryId)?.type !== type) {
-      throw new UserFacingError(`Choose an ${type} category.`)
-    }
-    return [put("transactions", { ...transaction, toAccountId: null })]
-  }
+  return records => [put("transactions", withCheckedRoute(records, transaction))]
 }
 
 export function deleteTransaction(id: string): Action {

@@ -5,18 +5,22 @@ import type { Change, RecordChange } from "./changes"
 import { mapCollections, type CollectionName, type RecordOf, type Records } from "./collections"
 import { collectionLabels } from "./labels"
 import type { Edits } from "./paging"
+import type { Bill } from "./schemas/finance"
 import type { Identified } from "./table"
+import { cached } from "./views"
 
-export type Link = {
-  [Holder in CollectionName]: {
-    from: Holder
-    /** Holds the target's id, or null. */
-    field: keyof RecordOf<Holder> & string
-    to: CollectionName
-    /** Deleting the target clears the field, deletes the holder too, or is refused. */
-    onDelete: "clear" | "delete" | "refuse"
-  }
-}[CollectionName]
+type Place =
+  | {
+      [Name in CollectionName]: { from: Name; field: keyof RecordOf<Name> & string }
+    }[CollectionName]
+  | { from: "reminders"; field: `bill.${keyof Bill}` }
+
+/** The field holds the target's id, or null. Read it with `targetOf`. */
+export type Link = Place & {
+  to: CollectionName
+  /** Deleting the target clears the field, deletes the holder too, or is refused. */
+  onDelete: "clear" | "delete" | "refuse"
+}
 
 /** Every reference between records. A field that is listed twice points into either collection. */
 export const links: readonly Link[] = [
@@ -30,6 +34,9 @@ export const links: readonly Link[] = [
   { from: "reminders", field: "linkedId", to: "tasks", onDelete: "delete" },
   { from: "reminders", field: "linkedId", to: "transactions", onDelete: "clear" },
   { from: "reminders", field: "linkedId", to: "vaultDocs", onDelete: "delete" },
+  { from: "reminders", field: "bill.accountId", to: "accounts", onDelete: "refuse" },
+  { from: "reminders", field: "bill.toAccountId", to: "accounts", onDelete: "refuse" },
+  { from: "reminders", field: "bill.categoryId", to: "categories", onDelete: "clear" },
   { from: "transactions", field: "accountId", to: "accounts", onDelete: "refuse" },
   { from: "transactions", field: "toAccountId", to: "accounts", onDelete: "refuse" },
   { from: "transactions", field: "categoryId", to: "categories", onDelete: "clear" },
@@ -37,6 +44,16 @@ export const links: readonly Link[] = [
 ]
 
 type Holder = Identified & Record<string, unknown>
+
+const pathOf = cached((link: Link) => link.field.split("."))
+
+/** The id that a record of `link.from` points at, if any. */
+export function targetOf(holder: Identified, link: Link): string | null {
+  const path = pathOf(link)
+  const value = (holder as Holder)[path[0]]
+  return ((path.length > 1 ? (value as Holder | undefined)?.[path[1]] : value) ?? null) as
+    string | null
+}
 
 const isRemoval = (change: Change): change is RecordChange =>
   change.collection !== "settings" && change.record === null
@@ -58,7 +75,7 @@ export function withLinkedChanges(records: Records, changes: Change[]): Change[]
     groupBy(removals, removal => removal.collection).forEach((removed, collection) => {
       const ids = new Set<unknown>(removed.map(removal => removal.id))
       for (const link of links.filter(({ to }) => to === collection)) {
-        const pointsAtRemoved = (holder: Holder): boolean => ids.has(holder[link.field])
+        const pointsAtRemoved = (holder: Holder): boolean => ids.has(targetOf(holder, link))
         for (const holder of matching(
           records[link.from].all(),
           edits[link.from],
@@ -86,9 +103,13 @@ function matching(
   return found
 }
 
-function released(holder: Holder, { from, field, onDelete }: Link): Holder | null {
+function released(holder: Holder, link: Link): Holder | null {
+  const { from, onDelete } = link
   if (onDelete === "refuse") {
     throw new UserFacingError(`${collectionLabels[from]} still use this, so it can’t be deleted.`)
   }
-  return onDelete === "clear" ? { ...holder, [field]: null } : null
+  // Money that is owed outlasts whatever its reminder was linked to.
+  if (onDelete === "delete" && !holder.bill) return null
+  const [field, inner] = pathOf(link)
+  return { ...holder, [field]: inner ? { ...(holder[field] as object), [inner]: null } : null }
 }

@@ -1,9 +1,13 @@
+import { startingOn } from "@/lib/bills/openDays"
+import { isBill, termsOf, type BillTerms } from "@/lib/bills/terms"
 import { dayOf, MINUTE_MS, splitWallClock, timeOf } from "@/lib/dates/days"
 import { UserFacingError } from "@/lib/errors"
+import { withCheckedRoute } from "@/lib/finance/transactions"
 import { put, remove, type Action } from "@/lib/records/changes"
 import type { Reminder } from "@/lib/records/schemas/reminder"
 
-import { occurrencesAfter, type Repeat } from "./repeat"
+import { originOf } from "./anchor"
+import { countBefore, nthDay, type Repeat } from "./repeat"
 import {
   catchUpTo,
   hasPassed,
@@ -19,12 +23,15 @@ export interface When {
   date: string
   time: string
   repeat: Repeat
+  /** The day to count the repeat from, when `date` is a short month's stand-in for it. */
+  repeatFrom?: string
 }
 
 /** What a new task's or reminder's form can be opened with. */
 export type PlanDraft = Partial<When & { title: string }>
 
-export type ReminderFields = When & Pick<Reminder, "title" | "kind" | "linkedId">
+export type ReminderFields = When &
+  Pick<Reminder, "title" | "kind" | "linkedId"> & { bill?: BillTerms }
 
 /** A reminder as the owner edits it: a repeat shows its next date. Without one, the defaults. */
 export function reminderFields(reminder: Reminder | undefined, now: Date): ReminderFields {
@@ -32,9 +39,9 @@ export function reminderFields(reminder: Reminder | undefined, now: Date): Remin
     const [date, time] = splitWallClock(suggestedTime(now))
     return { title: "", kind: "personal", linkedId: null, date, time, repeat: "none" }
   }
-  const { title, kind, linkedId, repeat, firstAt, fireAt } = catchUpTo(now)(reminder)
+  const { title, kind, linkedId, repeat, firstAt, fireAt, bill } = catchUpTo(now)(reminder)
   const time = repeat === "none" ? timeOf(fireAt) : splitWallClock(firstAt)[1]
-  return { title, kind, linkedId, date: dayOf(fireAt), time, repeat }
+  return { title, kind, linkedId, date: dayOf(fireAt), time, repeat, bill: bill ?? undefined }
 }
 
 export function isSameWhen(a: When, b: When): boolean {
@@ -43,34 +50,45 @@ export function isSameWhen(a: When, b: When): boolean {
 
 /** Adds a reminder under `id`, or sets these fields of the one that has it. */
 export function saveReminder(id: string, fields: Partial<ReminderFields>): Action {
-  return ({ reminders, tasks, transactions }, now) => {
+  return (records, now) => {
+    const { reminders, tasks, transactions, vaultDocs } = records
     const existing = reminders.get(id)
     const before = reminderFields(existing, now)
-    const { title, kind, linkedId, ...when } = { ...before, ...fields }
+    const { title, kind, linkedId, bill: terms = before.bill, ...when } = { ...before, ...fields }
     const isRelinked = linkedId !== before.linkedId
-    if (isRelinked && linkedId && !tasks.get(linkedId) && !transactions.get(linkedId)) {
+    if (
+      isRelinked &&
+      linkedId &&
+      ![tasks, transactions, vaultDocs].some(all => all.get(linkedId))
+    ) {
       throw new UserFacingError("What this reminder links to has been deleted.")
     }
-    const timing = existing && isSameWhen(when, before) ? existing : newTiming(when, existing, now)
-    const saved = { ...existing, ...timing, id, title, kind, linkedId }
+    const keepsTiming = existing && isSameWhen(when, before)
+    const timing = keepsTiming ? existing : newTiming(when, existing, now)
+    const saved: Reminder = { ...existing, ...timing, id, title, kind, linkedId }
     // Only a finished task keeps a reminder cancelled.
     if (isRelinked && saved.status === "cancelled") saved.status = "scheduled"
+    if (terms) {
+      const earlier = isBill(existing) ? { reminder: existing, nextDay: before.date } : undefined
+      const days = (keepsTiming && existing.bill) || startingOn(when, earlier, dayOf(now))
+      saved.bill = { ...days, ...withCheckedRoute(records, termsOf(terms)) }
+      saved.kind = "finance"
+    }
     return [put("reminders", catchUpTo(now)(saved))]
   }
 }
 
 function newTiming(
-  { date, time, repeat }: When,
+  { date, time, repeat, repeatFrom }: When,
   existing: Reminder | undefined,
   now: Date
 ): Timing {
-  const chosen = startingAt(`${date}T${time}`, repeat)
-  if (hasPassed(chosen.firstAt, now)) throw new UserFacingError(TIME_HAS_PASSED)
-  if (existing?.repeat !== repeat) return chosen
+  const firstAt = `${date}T${time}`
+  if (hasPassed(firstAt, now)) throw new UserFacingError(TIME_HAS_PASSED)
   // A new time of day, set in February, must not move "the 31st" to the 28th for good.
-  const anchored = `${splitWallClock(existing.firstAt)[0]}T${time}`
-  const next = occurrencesAfter(anchored, repeat, now, 1).at(0)
-  return next?.toISOString() === chosen.fireAt ? { ...chosen, firstAt: anchored } : chosen
+  const day = repeatFrom ?? (existing?.repeat === repeat ? originOf(existing) : date)
+  const isInSeries = nthDay(day, repeat, countBefore(day, repeat, date)) === date
+  return startingAt(firstAt, repeat, isInSeries ? { day, daysBefore: 0 } : null)
 }
 
 /** Rings once more in a few minutes, and leaves the series as it is. */

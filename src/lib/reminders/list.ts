@@ -1,3 +1,6 @@
+import { countDue } from "@/lib/bills/openDays"
+import { isBill } from "@/lib/bills/terms"
+import { dayOf } from "@/lib/dates/days"
 import { compareText } from "@/lib/lists"
 import type { Reminder } from "@/lib/records/schemas/reminder"
 import type { Table } from "@/lib/records/table"
@@ -39,4 +42,15 @@ export function groupReminders(reminders: Table<Reminder>, now: Date): ReminderG
   return groupRenewed(reminders, reminder =>
     reminder.status === "scheduled" && ringTime(reminder) <= present ? catchUp(reminder) : reminder
   )
+}
+
+/** The soonest few for Home, where a bill that is due has a section of its own. */
+export function nextReminders(reminders: Table<Reminder>, now: Date, count: number): Reminder[] {
+  const today = dayOf(now)
+  const next: Reminder[] = []
+  for (const reminder of groupReminders(reminders, now).upcoming) {
+    if (next.length === count) break
+    if (!isBill(reminder) || countDue(reminder, today) === 0) next.push(reminder)
+  }
+  return next
 }

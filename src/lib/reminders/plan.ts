@@ -1,14 +1,16 @@
+import { billWords } from "@/lib/bills/words"
 import { findUnsteadyTimes } from "@/lib/dates/clockChanges"
 import { dayOf, splitWallClock, wallClockOf } from "@/lib/dates/days"
-import { createDateFormat } from "@/lib/dates/format"
+import { createDateFormat, type DateFormat } from "@/lib/dates/format"
 import type { Records } from "@/lib/records/collections"
 import type { Reminder } from "@/lib/records/schemas/reminder"
 import type { PendingNotification } from "@/lib/services/reminders"
 import { describeDue, taskOwning } from "@/lib/tasks/reminder"
 
+import { ringAfter } from "./anchor"
 import { kindLabels } from "./labels"
 import { oneOffId, seriesId } from "./notificationIds"
-import { nthOccurrence, occurrencesAfter, type Repeat } from "./repeat"
+import { nthOccurrence, type Repeat } from "./repeat"
 import { ringTime } from "./timing"
 
 export const OPEN_THE_APP = "Open Pocketfold to keep your reminders coming."
@@ -59,17 +61,22 @@ export function planNotifications(
   if (rings.length > room) rings[room - 1].body = OPEN_THE_APP
 
   const format = createDateFormat(records.settings.countryCode, dayOf(now))
-  return rings.slice(0, room).map(({ reminder, fireAt, repeat = "none", body }) => {
-    const task = taskOwning(reminder, records.tasks)
-    return {
-      id: repeat === "none" ? oneOffId(reminder, fireAt) : seriesId(reminder),
-      reminderId: reminder.id,
-      title: reminder.title,
-      body: body ?? (task && describeDue(task, format)) ?? `${kindLabels[reminder.kind]} reminder`,
-      fireAt,
-      repeat,
-    }
-  })
+  return rings.slice(0, room).map(({ reminder, fireAt, repeat = "none", body }) => ({
+    id: repeat === "none" ? oneOffId(reminder, fireAt) : seriesId(reminder),
+    reminderId: reminder.id,
+    title: reminder.title,
+    body: body ?? describe(reminder, records, format),
+    fireAt,
+    repeat,
+  }))
+}
+
+/** The line under the title. It can be read on a locked phone, so it gives no amount. */
+function describe(reminder: Reminder, { tasks, vaultDocs }: Records, format: DateFormat): string {
+  if (reminder.bill) return `${billWords[reminder.bill.type].name} due`
+  if (vaultDocs.get(reminder.linkedId)) return "Document reminder"
+  const task = taskOwning(reminder, tasks)
+  return (task && describeDue(task, format)) ?? `${kindLabels[reminder.kind]} reminder`
 }
 
 function* ringsOf(
@@ -89,13 +96,13 @@ function* ringsOf(
   const wouldStartEarly = nthOccurrence(wallClockOf(fireAt), repeat, -1) > now
   const isDayScarce =
     (repeat === "monthly" && day.slice(8) > "28") || (repeat === "yearly" && day.endsWith("02-29"))
-  if (!wouldStartEarly && !isDayScarce && !isUnsteady(time)) {
+  if (!wouldStartEarly && !reminder.anchor && !isDayScarce && !isUnsteady(time)) {
     yield { reminder, fireAt, repeat }
     return
   }
   for (let left = RUN_LENGTHS[repeat]; left > 1; left--) {
     yield { reminder, fireAt }
-    fireAt = occurrencesAfter(firstAt, repeat, fireAt, 1)[0]
+    fireAt = ringAfter(reminder, fireAt) ?? fireAt
   }
   yield { reminder, fireAt, body: OPEN_THE_APP }
 }

@@ -14,11 +14,34 @@ const STEPS = {
   yearly: { unit: "year", days: 365.2425 },
 } as const
 
+/** How far a series of rings may lie from the days that it announces. */
+export const MAX_LEAD_DAYS = 366
+
+const padded = (value: number, length = 2): string => String(value).padStart(length, "0")
+
 /** Counted from the first and never from the one before, so the 31st survives February. */
+export function nthDay(firstDay: string, repeat: Repeat, index: number): string {
+  if (repeat === "none") return firstDay
+  const day = dayjs(instantAt(firstDay, "12:00")).add(index, STEPS[repeat].unit)
+  return `${padded(day.year(), 4)}-${padded(day.month() + 1)}-${padded(day.date())}`
+}
+
+/** How many days of a series come before `day`, which is also the index of the next. */
+export function countBefore(firstDay: string, repeat: Repeat, day: string): number {
+  if (day <= firstDay) return 0
+  if (repeat === "none") return 1
+  let index = Math.floor(daysBetween(firstDay, day) / STEPS[repeat].days)
+  while (daysBetween(nthDay(firstDay, repeat, index), day) > 0) index++
+  return index
+}
+
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS
+}
+
 export function nthOccurrence(first: string, repeat: Recurring, index: number): Date {
   const [firstDay, time] = splitWallClock(first)
-  const day = dayjs(instantAt(firstDay, "12:00")).add(index, STEPS[repeat].unit)
-  return instantAt(`${day.year()}-${day.month() + 1}-${day.date()}`, time)
+  return instantAt(nthDay(firstDay, repeat, index), time)
 }
 
 /**

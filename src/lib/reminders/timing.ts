@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, instantAt, splitWallClock, wallClockOf } from "@/lib/dates/days"
 import type { Reminder } from "@/lib/records/schemas/reminder"
 
-import { occurrencesAfter, type Repeat } from "./repeat"
+import { neededAnchor, ringAfter, type Anchor } from "./anchor"
+import type { Repeat } from "./repeat"
 
 export const TIME_HAS_PASSED = "That time has passed. Choose a later one."
 /** When a reminder rings that was given a day but no time. */
@@ -18,12 +19,13 @@ export function suggestedTime(now: Date): string {
   return `${wallClockOf(new Date(now.getTime() + 1.25 * HOUR_MS)).slice(0, -2)}00`
 }
 
-export type Timing = Omit<Reminder, "id" | "title" | "kind" | "linkedId">
+export type Timing = Omit<Reminder, "id" | "title" | "kind" | "linkedId" | "bill">
 
 /** The fields of a reminder that starts afresh at a wall-clock time. */
-export function startingAt(firstAt: string, repeat: Repeat): Timing {
+export function startingAt(firstAt: string, repeat: Repeat, anchor?: Anchor | null): Timing {
   return {
     firstAt,
+    anchor: anchor ? neededAnchor(firstAt, repeat, anchor) : null,
     fireAt: instantOf(firstAt).toISOString(),
     repeat,
     scheduledNotificationId: null,
@@ -49,7 +51,9 @@ export function catchUpTo(now: Date): (reminder: Reminder) => Reminder {
 
   return reminder => {
     const { status: was, fireAt: planned, snoozedUntil: snooze } = reminder
-    if (was === "cancelled" || (was === "fired" && planned <= present)) return reminder
+    // Ticking a linked task pays nothing, so it doesn't silence a bill.
+    if ((was === "cancelled" && !reminder.bill) || (was === "fired" && planned <= present))
+      return reminder
 
     const known = reminder.rungUntil && reminder.rungUntil <= plausible ? reminder.rungUntil : ""
     const hasJustRung = (at: string | null): boolean => at !== null && at > known && at <= present
@@ -68,10 +72,15 @@ export function catchUpTo(now: Date): (reminder: Reminder) => Reminder {
   }
 }
 
-function nextRing({ firstAt, repeat, fireAt }: Reminder, after: Date): string | undefined {
+function nextRing(reminder: Reminder, after: Date): string | undefined {
+  const { firstAt, repeat, fireAt, bill } = reminder
   const planned = Date.parse(fireAt)
   // After travel a one-off moves to local time, unless that would ring it again or not at all.
   if (repeat === "none" && planned <= after.getTime()) return undefined
-  const local = occurrencesAfter(firstAt, repeat, after, 1).at(0)
+  // What was paid or skipped ahead of its time stays quiet.
+  const closedUntil = bill?.closedUntil && `${bill.closedUntil}T23:59`
+  if (repeat === "none" && closedUntil && closedUntil >= firstAt) return undefined
+  const quietUntil = closedUntil && instantOf(closedUntil)
+  const local = ringAfter(reminder, quietUntil && quietUntil > after ? quietUntil : after)
   return local && local.getTime() !== planned ? local.toISOString() : fireAt
 }

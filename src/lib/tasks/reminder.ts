@@ -1,4 +1,4 @@
-import { addDays, instantAt, MINUTE_MS, wallClockOf } from "@/lib/dates/days"
+import { addDays, instantAt, MINUTE_MS, splitWallClock, wallClockOf } from "@/lib/dates/days"
 import type { DateFormat } from "@/lib/dates/format"
 import { newId } from "@/lib/ids"
 import { put, remove, type Change } from "@/lib/records/changes"
@@ -6,6 +6,8 @@ import type { Reminder } from "@/lib/records/schemas/reminder"
 import type { Task } from "@/lib/records/schemas/task"
 import type { Table } from "@/lib/records/table"
 import { cached } from "@/lib/records/views"
+import type { Anchor } from "@/lib/reminders/anchor"
+import { daysBetween } from "@/lib/reminders/repeat"
 import { catchUpTo, MORNING, startingAt } from "@/lib/reminders/timing"
 
 const DAY_MINUTES = 1440
@@ -64,6 +66,13 @@ export function describeDue({ remindBefore, dueTime }: Task, format: DateFormat)
   return remindBefore === DAY_MINUTES ? `Due tomorrow${at}` : `Due${at || " today"}`
 }
 
+/** Later rings follow the task's own series, which its present due date may not show. */
+function anchorOf({ dueDate, repeatFrom }: Task, at: string): Anchor | null {
+  if (!dueDate) return null
+  const [ringDay] = splitWallClock(at)
+  return { day: repeatFrom?.dueDate ?? dueDate, daysBefore: daysBetween(ringDay, dueDate) }
+}
+
 /** Stores a task with its reminder, which rings at the wall-clock time `at` and repeats as it does. */
 export function putWithReminder(
   task: Task,
@@ -77,7 +86,7 @@ export function putWithReminder(
   }
   const isSameTiming = existing?.firstAt === at && existing.repeat === task.repeat
   const reminder = catchUpTo(now)({
-    ...(isSameTiming ? existing : startingAt(at, task.repeat)),
+    ...(isSameTiming ? existing : startingAt(at, task.repeat, anchorOf(task, at))),
     id: existing?.id ?? newId(),
     title: task.title,
     kind: "task",

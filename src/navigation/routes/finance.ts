@@ -1,3 +1,4 @@
+import { BillsScreen } from "@/screens/bills/BillsScreen"
 import { AccountFormScreen } from "@/screens/finance/AccountFormScreen"
 import { AccountsScreen } from "@/screens/finance/AccountsScreen"
 import { AnalysisScreen } from "@/screens/finance/AnalysisScreen"
@@ -13,6 +14,7 @@ export const financeRoutes = {
   AccountForm: () => AccountFormScreen,
   Accounts: () => AccountsScreen,
   Analysis: () => AnalysisScreen,
+  Bills: () => BillsScreen,
   Budget: () => BudgetScreen,
   Categories: () => CategoriesScreen,
   CategoryForm: () => CategoryFormScreen,

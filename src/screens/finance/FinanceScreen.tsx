@@ -4,6 +4,7 @@ import Search from "lucide-react-native/icons/search"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { DueBills } from "@/components/bills/DueBills"
 import { FinanceLinks } from "@/components/finance/FinanceLinks"
 import { FinanceMenuButton } from "@/components/finance/FinanceMenuButton"
 import { MonthSelector } from "@/components/finance/MonthSelector"
@@ -40,10 +41,13 @@ export function FinanceScreen(): ReactElement {
         entries={entriesInMonth(transactions, month)}
         subject={month}
         header={
-          <View className="gap-3 px-4 pt-1">
-            <TotalsCard month={month} />
-            <FinanceLinks />
-          </View>
+          <>
+            <View className="gap-3 px-4 pt-1">
+              <TotalsCard month={month} />
+              <FinanceLinks />
+            </View>
+            <DueBills />
+          </>
         }
         whenEmpty={
           <EmptyState

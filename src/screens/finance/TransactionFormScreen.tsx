@@ -3,6 +3,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { useState, type ReactElement } from "react"
 import { useFormState, useWatch } from "react-hook-form"
 
+import { RepeatChip } from "@/components/bills/RepeatChip"
 import { AccountChip } from "@/components/finance/entry/AccountChip"
 import { CategoryChips } from "@/components/finance/entry/CategoryChips"
 import { TransferAccounts } from "@/components/finance/entry/TransferAccounts"
@@ -21,10 +22,12 @@ import { useRevealSaved } from "@/hooks/finance/useRevealSaved"
 import { useCommit } from "@/hooks/useCommit"
 import { useCurrentDay } from "@/hooks/useNow"
 import { useRecordStore } from "@/hooks/useRecords"
+import { repeatTransaction } from "@/lib/bills/actions"
 import { recentDays } from "@/lib/dates/days"
 import type { TransactionDraft } from "@/lib/finance/transactionForm"
 import { deleteTransaction, saveTransaction } from "@/lib/finance/transactions"
 import { newId } from "@/lib/ids"
+import type { Repeat } from "@/lib/reminders/repeat"
 
 type Params = { id?: string; draft?: TransactionDraft }
 
@@ -46,10 +49,13 @@ export function TransactionFormScreen({
     name: ["type", "categoryId", "accountId", "toAccountId", "date"],
   })
   const { isDirty, errors } = useFormState({ control })
-  const leave = useDiscardGuard(isDirty)
+  const [repeat, setRepeat] = useState<Repeat>("none")
+  const leave = useDiscardGuard(isDirty || repeat !== "none")
 
   const save = handleSubmit(async fields => {
-    if (!(await commit(saveTransaction({ ...existing, ...fields, id })))) return
+    const entry = { ...existing, ...fields, id }
+    const steps = [saveTransaction(entry), repeatTransaction(entry, repeat)]
+    if (!(await commit((records, now) => steps.flatMap(step => step(records, now))))) return
     revealSaved(fields.date, existing?.date)
     leave()
   })
@@ -107,6 +113,7 @@ export function TransactionFormScreen({
         {type !== "transfer" && (
           <AccountChip value={accountId} onChange={chosen => choose({ accountId: chosen })} />
         )}
+        <RepeatChip entry={{ id, date }} value={repeat} onChange={setRepeat} />
       </ChipRow>
     </FormScreen>
   )

@@ -4,34 +4,31 @@ import Trash from "lucide-react-native/icons/trash"
 import { useState, type ReactElement } from "react"
 import { useForm, useWatch } from "react-hook-form"
 
+import { BillFields } from "@/components/bills/BillFields"
 import { DateChip } from "@/components/form/DateChip"
 import { Field } from "@/components/form/Field"
 import { FormScreen } from "@/components/form/FormScreen"
 import { TextField } from "@/components/form/TextField"
 import { useDiscardGuard } from "@/components/form/useDiscardGuard"
 import { useFieldChanges } from "@/components/form/useFieldChanges"
-import { kindLooks } from "@/components/reminders/kindLooks"
+import { KindField } from "@/components/reminders/KindField"
 import { LinkField } from "@/components/reminders/LinkField"
 import { RepeatField } from "@/components/reminders/RepeatField"
 import { modules } from "@/components/shell/modules"
-import { Chip, ChipRow } from "@/components/ui/Chip"
+import { ChipRow } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
 import { useCommit } from "@/hooks/useCommit"
 import { useRecordStore } from "@/hooks/useRecords"
+import { useCountry } from "@/hooks/useRegion"
 import { useServices } from "@/hooks/useServices"
+import { billWords } from "@/lib/bills/words"
 import { newId } from "@/lib/ids"
-import {
-  deleteReminder,
-  reminderFields,
-  saveReminder,
-  type PlanDraft,
-} from "@/lib/reminders/actions"
-import { draftReminder, reminderFormSchema } from "@/lib/reminders/form"
-import { kindLabels, reminderKinds } from "@/lib/reminders/labels"
+import { deleteReminder, reminderFields, saveReminder } from "@/lib/reminders/actions"
+import { reminderFormSchema, reminderFormValues, type ReminderDraft } from "@/lib/reminders/form"
 
 export function ReminderFormScreen({
   route: { params },
-}: StaticScreenProps<{ id?: string; draft?: PlanDraft }>): ReactElement {
+}: StaticScreenProps<{ id?: string; draft?: ReminderDraft }>): ReactElement {
   const { clock } = useServices()
   const store = useRecordStore()
   const commit = useCommit()
@@ -41,18 +38,21 @@ export function ReminderFormScreen({
     const reminder = store.records().reminders.get(id)
     return reminder && reminderFields(reminder, clock.now())
   })
-  const [initial] = useState(() => saved ?? draftReminder(params.draft ?? {}, clock.now()))
+  const context = { saved, draft: params.draft ?? {}, country: useCountry(), clock }
+  const [initial] = useState(() => reminderFormValues(context, store.records()))
   const form = useForm({
-    resolver: zodResolver(reminderFormSchema(saved, clock)),
+    resolver: zodResolver(reminderFormSchema(context)),
     defaultValues: initial,
   })
   const { control, handleSubmit, formState } = form
-  const [kind, date, time, repeat, linkedId] = useWatch({
+  const [kind, date, time, repeat, linkedId, billType] = useWatch({
     control,
-    name: ["kind", "date", "time", "repeat", "linkedId"],
+    name: ["kind", "date", "time", "repeat", "linkedId", "bill.type"],
   })
   const change = useFieldChanges(form)
   const leave = useDiscardGuard(formState.isDirty)
+  const isBill = Boolean((saved ?? params.draft)?.bill)
+  const subject = isBill ? billWords[billType].name : "Reminder"
 
   const save = handleSubmit(async fields => {
     // Deleting the linked task from here takes the reminder too, so it is then saved whole.
@@ -60,13 +60,13 @@ export function ReminderFormScreen({
     if (await commit(saveReminder(id, { ...missing, ...fields }))) leave()
   })
   async function deleteThisReminder(): Promise<void> {
-    if (await commit(deleteReminder(id), { undo: "Reminder deleted" })) leave()
+    if (await commit(deleteReminder(id), { undo: `${subject} deleted` })) leave()
   }
 
   return (
     <FormScreen
-      title={saved ? "Edit reminder" : "New reminder"}
-      hue={modules.Reminders.hue}
+      title={`${saved ? "Edit" : "New"} ${subject.toLowerCase()}`}
+      hue={modules[isBill ? "Finance" : "Reminders"].hue}
       actions={
         saved && (
           <IconButton icon={Trash} label="Delete" color="red-ink" onPress={deleteThisReminder} />
@@ -78,10 +78,14 @@ export function ReminderFormScreen({
         control={control}
         name="title"
         label="Title"
-        placeholder="Remind me to…"
+        placeholder={isBill ? "What is it for?" : "Remind me to…"}
         autoFocus={!saved}
       />
-      <Field label="When" error={formState.errors.time?.message}>
+      {!isBill && <KindField value={kind} onChange={chosen => change({ kind: chosen })} />}
+      {kind === "finance" && (
+        <BillFields control={control} isOptional={!isBill} onChange={bill => change({ bill })} />
+      )}
+      <Field label={isBill ? "Next due" : "When"} error={formState.errors.time?.message}>
         <ChipRow>
           <DateChip
             title="Date"
@@ -99,28 +103,16 @@ export function ReminderFormScreen({
       </Field>
       <RepeatField
         value={repeat}
-        offersYearly={initial.repeat === "yearly"}
+        offersYearly={kind === "finance" || [repeat, initial.repeat].includes("yearly")}
         onChange={chosen => change({ repeat: chosen })}
       />
-      <Field label="Kind">
-        <ChipRow>
-          {reminderKinds.map(option => (
-            <Chip
-              key={option}
-              role="radio"
-              label={kindLabels[option]}
-              {...kindLooks[option]}
-              selected={option === kind}
-              onPress={() => change({ kind: option })}
-            />
-          ))}
-        </ChipRow>
-      </Field>
-      <LinkField
-        kind={kind}
-        linkedId={linkedId}
-        onChange={chosen => change({ linkedId: chosen })}
-      />
+      {(!isBill || initial.linkedId !== null) && (
+        <LinkField
+          kind={kind}
+          linkedId={linkedId}
+          onChange={chosen => change({ linkedId: chosen })}
+        />
+      )}
     </FormScreen>
   )
 }

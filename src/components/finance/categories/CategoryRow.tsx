@@ -14,6 +14,7 @@ import { IconButton } from "@/components/ui/IconButton"
 import { Row } from "@/components/ui/Row"
 import { useLedger } from "@/hooks/finance/useLedger"
 import { useCommit } from "@/hooks/useCommit"
+import { useRecordStore } from "@/hooks/useRecords"
 import {
   categoriesOfType,
   categoryUses,
@@ -30,6 +31,7 @@ export function CategoryRow({ category }: { category: Category }): ReactElement 
   const { id, name, type, hue, hidden, builtIn } = category
   const navigation = useNavigation()
   const commit = useCommit()
+  const store = useRecordStore()
   const ledger = useLedger()
   const icon = categoryIcon(category.icon)
   const uses = categoryUses(ledger.transactions).get(id)
@@ -37,10 +39,10 @@ export function CategoryRow({ category }: { category: Category }): ReactElement 
 
   async function remove(): Promise<void> {
     let heirId: string | undefined
-    if (isCategoryInUse(ledger, id)) {
+    if (isCategoryInUse(store.records(), id)) {
       heirId = await askToChoose({
         title: `Delete ${name}`,
-        message: "Which category should take its entries and budgets?",
+        message: "Which category should take its entries, bills and budgets?",
         options: categoriesOfType(ledger.categories, type)
           .filter(other => other.id !== id)
           .map(categoryOption),

@@ -35,6 +35,16 @@ export const transactionSchema = z.object({
   importKey: z.string().optional(),
 })
 
+/** What a finance reminder records when it is paid, and which of its days are still open. */
+export const billSchema = transactionSchema
+  .omit({ id: true, date: true, note: true, importKey: true })
+  .extend({
+    /** The latest day that was paid or skipped. Every later day of the series is open. */
+    closedUntil: dayField.nullable(),
+    /** Earlier days that are still open, in order: passed over, or left by a change of dates. */
+    owed: z.array(dayField),
+  })
+
 export const budgetSchema = z.object({
   id: idField,
   month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/),
@@ -45,6 +55,7 @@ export const budgetSchema = z.object({
 })
 
 export type Account = z.infer<typeof accountSchema>
+export type Bill = z.infer<typeof billSchema>
 export type Budget = z.infer<typeof budgetSchema>
 export type Category = z.infer<typeof categorySchema>
 export type Transaction = z.infer<typeof transactionSchema>

@@ -6,6 +6,9 @@ import { useCommit } from "@/hooks/useCommit"
 import { useDrawer } from "@/hooks/useDrawer"
 import { useRecordStore } from "@/hooks/useRecords"
 import { useServices } from "@/hooks/useServices"
+import { countDue } from "@/lib/bills/openDays"
+import { isBill } from "@/lib/bills/terms"
+import { dayOf } from "@/lib/dates/days"
 import { endSnooze, SNOOZE_MINUTES, snoozeReminder } from "@/lib/reminders/actions"
 import { readNotificationId } from "@/lib/reminders/notificationIds"
 import type { NotificationResponse } from "@/lib/services/reminders"
@@ -16,7 +19,7 @@ import { useOpenReminder } from "./useOpenReminder"
 
 /** Acts once on each tap on a notification or its buttons, as soon as the app is unlocked. */
 export function useNotificationResponses(): void {
-  const { notifications, foreground } = useServices()
+  const { notifications, foreground, clock } = useServices()
   const store = useRecordStore()
   const commit = useCommit()
   const drawer = useDrawer()
@@ -32,7 +35,10 @@ export function useNotificationResponses(): void {
     const reminder = reminders.get(readNotificationId(notificationId).reminderId)
     if (!reminder) return showNotice("That reminder has been deleted.")
     const task = taskOwning(reminder, tasks)
-    if (action === "open") {
+    if (action !== "open" && isBill(reminder) && countDue(reminder, dayOf(clock.now())) === 0)
+      showNotice("That is already paid or skipped.")
+    // Done on a bill asks first: money is never recorded, or let go, unseen.
+    else if (action === "open" || (action === "done" && isBill(reminder))) {
       drawer.close()
       openReminder(reminder)
     } else if (reminder.status === "cancelled") showNotice("That task is already done.")
