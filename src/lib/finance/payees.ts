@@ -11,7 +11,7 @@ const REFERENCE = /\b(?:[a-z]*\d+[a-z]+\d[a-z\d]*|[a-z]{0,2}\d{3,}[a-z]{0,2}\b)/
 const NOT_LETTERS = /[^\p{L}\p{M}]+/gu
 
 /** What stays the same in a payee's text from one payment to the next. */
-function payeeKey(text: string): string {
+export function payeeKey(text: string): string {
   const folded = fold(text)
   return folded.replace(REFERENCE, "").replace(NOT_LETTERS, "") || folded.replace(/\s+/g, "")
 }
@@ -72,6 +72,27 @@ export function recallPayee(
   if (!best || best.type === "transfer") return null
   const categoryId = categories.get(best.categoryId)?.hidden ? null : best.categoryId
   return { type: best.type, categoryId, accountId: best.accountId }
+}
+
+const allPayees = cached((transactions: Table<Transaction>) => {
+  const all = { income: new Map<string, Transaction>(), expense: new Map<string, Transaction>() }
+  for (const payees of payeePages(transactions)) {
+    payees.forEach(({ income, expense }, key) => {
+      if (income?.categoryId) all.income.set(key, moreTelling(all.income.get(key), income))
+      if (expense?.categoryId) all.expense.set(key, moreTelling(all.expense.get(key), expense))
+    })
+  }
+  return all
+})
+
+/** The category that `recallPayee` gives, by `payeeKey`. Slower at first, faster over thousands. */
+export function usualCategory(
+  { transactions, categories }: Pick<Ledger, "transactions" | "categories">,
+  key: string,
+  type: Category["type"]
+): Category | undefined {
+  const category = categories.get(allPayees(transactions)[type].get(key)?.categoryId)
+  return category?.hidden ? undefined : category
 }
 
 /** Reads the notes ahead of the first `recallPayee`, a slice at a time. */

@@ -2,6 +2,7 @@ import { ignoreProgress, stageOf } from "@/lib/progress"
 
 import { decodeText } from "./decode"
 import { describeColumns, samplesOf } from "./statement/columns"
+import { keepCurrency } from "./statement/currencies"
 import { settleDateOrder } from "./statement/dateOrder"
 import { settleDecimalMark } from "./statement/decimalMark"
 import { readEntries } from "./statement/entries"
@@ -10,7 +11,7 @@ import { refuseOtherFiles, refuseOtherText } from "./statement/limits"
 import { settleRoles } from "./statement/roles"
 import { settleSigns } from "./statement/signs"
 import { readTable } from "./statement/table"
-import type { Question, Statement, StatementOptions } from "./statement/types"
+import type { Doubt, Question, Statement, StatementOptions } from "./statement/types"
 
 /**
  * Reads a CSV export of any bank or expense app. What the file can't settle is read by the best
@@ -34,22 +35,32 @@ export async function readStatement(
     chosen: options.dateOrder,
     report: stageOf(report, 0.3, 0.45),
   })
-  const { entries, skipped, decimalsNeeded, hasGaps } = await readEntries(
+  const { entries, skipped, decimalsNeeded, gap } = await readEntries(
     layout,
     { columns, roles: roles.value, days: dates.days, decimalMark: mark.value, decimals },
     stageOf(report, 0.45, 0.95)
   )
   const signs = settleSigns(entries, roles.value, options.positiveIs)
+  const wanted = keepCurrency(signs.rows, options.currency)
   await report(1)
 
-  const questions: Question[] = []
-  if (roles.isGuess || mark.isGuess || (hasGaps && !options.roles)) questions.push("columns")
-  if (dates.isGuess) questions.push("dateOrder")
-  if (signs.isGuess) questions.push("sign")
+  const doubts: Doubt[] = []
+  if (roles.isGuess) doubts.push("roles")
+  if (mark.isGuess) doubts.push("decimalMark")
+  if (wanted.currencies.length > 1 && options.currency === undefined) doubts.push("currency")
+  if (gap && !options.acceptsGaps) doubts.push(gap)
+  const questions: Question[] = doubts.length > 0 && !options.roles ? ["columns"] : []
+  const others: (Doubt & Question)[] = []
+  if (dates.isGuess) others.push("dateOrder")
+  if (signs.isGuess) others.push("sign")
   return {
-    rows: signs.rows,
-    questions,
-    skipped,
+    rows: wanted.rows,
+    questions: [...questions, ...others],
+    doubts: [...doubts, ...others],
+    examples: { date: dates.example, amount: mark.example, signedRow: signs.example },
+    currencies: wanted.currencies,
+    isOwn: layout.isOwn,
+    skipped: skipped.concat(wanted.skipped),
     columns: columns.map(column => ({
       heading: column.heading,
       samples: samplesOf(column),

@@ -10,6 +10,8 @@ import type { DateOrder, Finding } from "./types"
 interface Dates extends Finding<DateOrder | null> {
   /** The day of each row of the body. */
   days: (string | undefined)[]
+  /** A date as written that is another day in another order. */
+  example?: string
 }
 
 const ORDERS: DateOrder[] = ["dmy", "mdy", "ymd"]
@@ -24,9 +26,12 @@ export async function settleDateOrder(
   { chosen, report }: { chosen?: DateOrder; report: ReportProgress }
 ): Promise<Dates> {
   const distinct: DateReadings[] = []
+  const written: string[] = []
   const read = oncePerText(text => {
     const date = readDate(text, true)
-    if (date) distinct.push(date)
+    if (!date) return undefined
+    distinct.push(date)
+    written.push(text)
     return date
   })
   const readings: (DateReadings | undefined)[] = []
@@ -38,7 +43,9 @@ export async function settleDateOrder(
   const daysIn = (order: DateOrder): Dates["days"] => readings.map(date => date?.[order])
   const open = distinct.filter(date => date.dmy !== date.mdy || (date.ymd ?? date.dmy) !== date.dmy)
   if (open.length === 0) return { value: null, isGuess: false, days: daysIn("dmy") }
-  if (chosen) return { value: chosen, isGuess: false, days: daysIn(chosen) }
+  const swappable = open.find(({ dmy, mdy }) => dmy && mdy && dmy !== mdy)
+  const example = written[distinct.indexOf(swappable ?? open[0])]
+  if (chosen) return { value: chosen, isGuess: false, example, days: daysIn(chosen) }
 
   const mark = /\d([-./])/.exec(columns[dateAt].cells.join(" "))?.[1] ?? ""
   const footers = layout.body.filter((_, index) => !readings[index]).slice(-5)
@@ -50,7 +57,7 @@ export async function settleDateOrder(
     .filter(text => text.includes(mark))
     .flatMap(text => readDate(text) ?? [])
   const order = likeliestOrder(distinct, elsewhere, mark === ".")
-  return { ...order, days: daysIn(order.value) }
+  return { ...order, example, days: daysIn(order.value) }
 }
 
 function likeliestOrder(

@@ -19,28 +19,30 @@ export function settleDecimalMark(
   layout: Layout,
   roles: readonly ColumnRole[],
   options: StatementOptions
-): Finding<DecimalMark> {
+): Finding<DecimalMark> & { example?: string } {
   const known = options.decimalMark ?? (layout.isOwn ? "." : undefined)
   if (known) return { value: known, isGuess: false }
 
-  let unclear: DecimalMark | undefined
+  let firstLone: RegExpExecArray | null = null
   for (const at of MONEY_ROLES.map(role => roles.indexOf(role)).filter(index => index >= 0)) {
     for (const { cells } of layout.body) {
       const cell = cells[at] ?? ""
       const lone = /^[^\d.,]*[1-9]\d{0,2}([.,])\d{3}\D*$/.exec(cell.replace(/^\D+\./, ""))
-      if (lone) unclear ??= lone[1] as DecimalMark
+      firstLone ??= lone
       const shown = lone ? undefined : markShownBy(cell)
       if (shown) return { value: shown, isGuess: false }
     }
   }
-  if (!unclear) return { value: ".", isGuess: false }
+  if (!firstLone) return { value: ".", isGuess: false }
 
+  const unclear = firstLone[1] as DecimalMark
+  const example = firstLone[0].replace(/^\D+|\D+$/g, "")
   const decimals = decimalsOfNamedCurrency(layout) ?? options.decimals
   const value = decimals === 3 ? unclear : otherMark(unclear)
   // Semicolons between cells and points in dates go with the decimal comma.
   const hasDottedDates = layout.sample[0].cells.some(cell => /^\d\d?\.\d\d?\.\d\d/.test(cell))
   const usual = layout.separator === ";" || hasDottedDates ? "," : "."
-  return { value, isGuess: decimals > 0 && value !== usual && !options.roles }
+  return { value, example, isGuess: decimals > 0 && value !== usual }
 }
 
 function otherMark(mark: DecimalMark): DecimalMark {

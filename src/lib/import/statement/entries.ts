@@ -5,7 +5,7 @@ import { isSameHeader, type Layout } from "./layout"
 import { entryDateIndex, isHeader } from "./rowKinds"
 import { createMoneyReader, type MoneyFormat } from "./rowMoney"
 import { createNoteReader, refitted } from "./rowText"
-import { leaveGaps, skippedRow, titleSkips, type SkipCause } from "./skipped"
+import { gapLeftBy, skippedRow, titleSkips, type Gap, type SkipCause } from "./skipped"
 import type { Row } from "./table"
 import { oncePerText } from "./tally"
 import type { ColumnRole, SkippedRow, StatementRow } from "./types"
@@ -24,8 +24,7 @@ interface Entries {
   entries: Entry[]
   skipped: SkippedRow[]
   decimalsNeeded: number
-  /** So many rows can't be read that the columns may be the wrong ones. */
-  hasGaps: boolean
+  gap: Gap | undefined
 }
 
 const ROWS_PER_STEP = 500
@@ -120,6 +119,6 @@ export async function readEntries(
     entries,
     skipped: skips.map(skippedRow),
     decimalsNeeded: money.decimalsNeeded(),
-    hasGaps: leaveGaps(skips, entries.length),
+    gap: gapLeftBy(skips, entries.length),
   }
 }

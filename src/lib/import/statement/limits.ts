@@ -2,6 +2,8 @@ import { UserFacingError } from "@/lib/errors"
 import { formatBytes, MEGABYTE } from "@/lib/files/size"
 import { countOf } from "@/lib/text"
 
+import type { SizeLimit } from "../pickedFile"
+
 export const MAX_STATEMENT_BYTES = 30 * MEGABYTE
 export const MAX_STATEMENT_ROWS = 200_000
 const MAX_COLUMNS = 200
@@ -10,6 +12,11 @@ const MAX_LINE_LENGTH = 200_000
 const SHORTER_PERIODS = "Export shorter periods and import them one by one."
 const DOWNLOAD_CSV = "Download the statement from your bank as CSV, and choose that file."
 const SAVE_AS_CSV = "Open it in a spreadsheet app, save it as CSV, and choose that file."
+
+export const STATEMENT_SIZE: SizeLimit = {
+  maxBytes: MAX_STATEMENT_BYTES,
+  whenLarger: `A statement can be at most ${formatBytes(MAX_STATEMENT_BYTES)}. ${SHORTER_PERIODS}`,
+}
 
 const SIGNATURES: [RegExp, string][] = [
   [/^\s*%PDF-/, `This is a PDF. ${DOWNLOAD_CSV}`],
@@ -35,11 +42,7 @@ function refuseMatches(start: string, kinds: [RegExp, string][]): void {
 
 export function refuseOtherFiles(bytes: Uint8Array): void {
   refuseMatches(String.fromCharCode(...bytes.subarray(0, 256)), SIGNATURES)
-  if (bytes.length > MAX_STATEMENT_BYTES) {
-    throw new UserFacingError(
-      `A statement can be at most ${formatBytes(MAX_STATEMENT_BYTES)}. ${SHORTER_PERIODS}`
-    )
-  }
+  if (bytes.length > MAX_STATEMENT_BYTES) throw new UserFacingError(STATEMENT_SIZE.whenLarger)
 }
 
 export function refuseOtherText(text: string): void {

@@ -43,7 +43,7 @@ export function settleRoles(
   // Numbers past the last heading are the halves of amounts that a comma has split.
   const overflows =
     headings.length > 0 && columns.slice(headings.length).some(it => it.holds === "numbers")
-  const isUnsure = money.isGuess || overflows || (mixesCurrencies && !money.isProven)
+  const isUnsure = money.isGuess || overflows
   return { value: roles, isGuess: isUnsure || !roles.includes("date") }
 }
 

@@ -17,19 +17,20 @@ export function settleSigns(
   entries: Entry[],
   roles: readonly ColumnRole[],
   chosen: Direction | undefined
-): Finding<Direction | null> & { rows: StatementRow[] } {
+): Finding<Direction | null> & { rows: StatementRow[]; example?: StatementRow } {
   const { stated, rest } = roles.includes("amount")
     ? signRuleOf(entries)
     : { stated: entries.map((): Direction => "in"), rest: sure("in") }
   const positiveIs = chosen ?? rest.value
-  let isUsed = false
+  let example: StatementRow | undefined
   const rows = entries.map(({ row, fee }, index) => {
-    if (!stated[index] && !row.toAccount) isUsed = true
+    if (!stated[index] && !row.toAccount) example ??= row
     const signed = (stated[index] ?? positiveIs) === "in" ? row.amountMinor : -row.amountMinor
     row.amountMinor = (row.toAccount ? -Math.abs(signed) : signed) - fee
     return row
   })
-  return { rows, value: isUsed ? positiveIs : null, isGuess: isUsed && !chosen && rest.isGuess }
+  if (!example) return { rows, value: null, isGuess: false }
+  return { rows, example, value: positiveIs, isGuess: !chosen && rest.isGuess }
 }
 
 function sure(value: Direction): Finding<Direction> {

@@ -42,10 +42,13 @@ export function titleSkips({ titles, headings }: Layout): Skip[] {
   })
 }
 
-/** Whether so much that looks like transactions is left out that the owner must check. */
-export function leaveGaps(skips: Skip[], rowsRead: number): boolean {
+export type Gap = "otherTable" | "unreadable"
+
+/** Set if so much that looks like transactions is left out that the owner must check. */
+export function gapLeftBy(skips: Skip[], rowsRead: number): Gap | undefined {
   const losses = skips.filter(({ cause }) => !HARMLESS.includes(cause))
-  return losses.length * 10 >= rowsRead || losses.some(({ cause }) => cause === "otherTable")
+  if (losses.some(({ cause }) => cause === "otherTable")) return "otherTable"
+  return losses.length * 10 >= rowsRead ? "unreadable" : undefined
 }
 
 export function skippedRow({ row: { line, cells }, cause }: Skip): SkippedRow {

@@ -4,6 +4,9 @@ import type { ReportProgress } from "@/lib/progress"
 export type DateOrder = "dmy" | "mdy" | "ymd"
 export type Direction = "in" | "out"
 export type Question = "columns" | "dateOrder" | "sign"
+/** What the file can't settle. The first five are the causes of the `columns` question. */
+export type Doubt =
+  "roles" | "decimalMark" | "currency" | "otherTable" | "unreadable" | "dateOrder" | "sign"
 
 /** Any number of columns may be `note` or `ignore`. Of the others, the first counts. */
 export type ColumnRole =
@@ -34,6 +37,10 @@ export interface StatementOptions {
   roles?: readonly ColumnRole[]
   /** Settles amounts such as "1.234". */
   decimalMark?: DecimalMark
+  /** Of several currencies, the one whose rows are wanted. Null takes all as written. */
+  currency?: string | null
+  /** The owner knows that a second table or many unreadable rows are left out. */
+  acceptsGaps?: boolean
   report?: ReportProgress
 }
 
@@ -69,6 +76,14 @@ export interface StatementColumn {
 export interface Statement {
   rows: StatementRow[]
   questions: Question[]
+  /** Each stays until its own option answers it. */
+  doubts: Doubt[]
+  /** The file's own values, to ask with. `signedRow` is one whose direction `positiveIs` gave. */
+  examples: { date?: string; amount?: string; signedRow?: StatementRow }
+  /** Most used first. */
+  currencies: string[]
+  /** Whether Pocketfold wrote the file. */
+  isOwn: boolean
   skipped: SkippedRow[]
   columns: StatementColumn[]
   /** Null when no choice would change a row, as with month names. */

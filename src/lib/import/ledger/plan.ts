@@ -1,0 +1,90 @@
+import type { Ledger } from "@/lib/finance/ledger"
+import { groupBy } from "@/lib/lists"
+import { MAX_DECIMALS, MoneySum, type Money } from "@/lib/money/amount"
+import type { Account, Category } from "@/lib/records/schemas/finance"
+
+import { createCategoryFinder } from "./categories"
+import { placeRows, typeOf, type Line, type Placement } from "./lines"
+import { findOtherHalves, matchLines } from "./matching"
+import type { Source } from "./source"
+
+/** A statement held against the ledger. */
+export interface Plan {
+  ledger: Ledger
+  lines: Line[]
+  /** The ledger's accounts and the new ones that the file names, by id. */
+  accounts: Map<string, Account>
+  suggestCategory(line: Line): Category | undefined
+}
+
+/** The choices that leave the plan as it is. */
+export interface Picks {
+  /** By line in the file. */
+  ticked?: Record<number, boolean>
+  /** A category's id, or null for none, by `payeeOf`. */
+  categories?: Record<string, string | null>
+}
+
+export function planImport(ledger: Ledger, source: Source, placement: Placement): Plan {
+  const { lines, accounts } = placeRows(ledger, source, placement)
+  matchLines(lines, ledger.transactions.all(), source.isOwn)
+  findOtherHalves(lines, ledger.transactions.all())
+  return { ledger, lines, accounts, suggestCategory: createCategoryFinder(ledger, source) }
+}
+
+export function isTicked(line: Line, { ticked }: Picks): boolean {
+  return ticked?.[line.row.line] ?? !line.known
+}
+
+export function payeeOf(line: Line): string {
+  return `${typeOf(line)} ${line.payee}`
+}
+
+export function categoryOf(line: Line, plan: Plan, { categories }: Picks): Category | undefined {
+  const picked = categories?.[payeeOf(line)]
+  return picked === undefined ? plan.suggestCategory(line) : plan.ledger.categories.get(picked)
+}
+
+export interface Summary {
+  count: number
+  /** Unticked rows that the ledger already holds. */
+  known: number
+  moneyIn: Money
+  moneyOut: Money
+  /** Between two accounts that the file names. */
+  transfers: Money
+}
+
+/** The totals of the ticked rows. */
+export function summarise({ lines }: Plan, picks: Picks): Summary {
+  const [moneyIn, moneyOut, transfers] = [new MoneySum(), new MoneySum(), new MoneySum()]
+  let count = 0
+  let known = 0
+  for (const line of lines) {
+    if (isTicked(line, picks)) {
+      const sum = line.row.toAccount ? transfers : line.thousandths < 0 ? moneyOut : moneyIn
+      sum.add(Math.abs(line.thousandths), MAX_DECIMALS)
+      count++
+    } else if (line.match) known++
+  }
+  return {
+    count,
+    known,
+    moneyIn: moneyIn.total(),
+    moneyOut: moneyOut.total(),
+    transfers: transfers.total(),
+  }
+}
+
+export interface PayeeGroup {
+  id: string
+  lines: Line[]
+}
+
+/** The payees of the new rows for which neither file nor ledger has a category, busiest first. */
+export function payeesToSort({ lines, suggestCategory }: Plan): PayeeGroup[] {
+  const open = lines.filter(line => !line.known && !line.otherAccountId && !suggestCategory(line))
+  return Array.from(groupBy(open, payeeOf), ([id, ofPayee]) => ({ id, lines: ofPayee })).sort(
+    (a, b) => b.lines.length - a.lines.length
+  )
+}
