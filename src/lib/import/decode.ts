@@ -2,10 +2,13 @@ import { legacyHookDecode } from "@exodus/bytes/encoding.js"
 import { analyse } from "chardet"
 
 const SAMPLE_BYTES = 4096
+// Bytes that UTF-8 can't explain, or the early zeros of UTF-16.
+const NOT_UTF8 = /\ufffd|^[^\0]{0,15}\0/
 
-/** A file's text, in whatever encoding it was saved. */
+/** A file's text, in whatever encoding it was saved. chardet is too slow to ask about every note. */
 export function decodeText(bytes: Uint8Array): string {
-  return legacyHookDecode(bytes, encodingOf(sampleOf(bytes)))
+  const text = legacyHookDecode(bytes)
+  return NOT_UTF8.test(text) ? legacyHookDecode(bytes, encodingOf(sampleOf(bytes))) : text
 }
 
 /** chardet gives flawless UTF-8 with a few accents only 80, which English prose beats as Latin-1. */
