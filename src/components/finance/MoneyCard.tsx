@@ -14,7 +14,7 @@ import { headlineOf, monthBudget } from "@/lib/finance/budgets"
 import { monthTotals } from "@/lib/finance/month"
 
 import { BudgetBar } from "./budget/BudgetBar"
-import { Figure } from "./Figure"
+import { Figure, FigureRow } from "./Figure"
 
 /** This month's balance and budget, on Home. */
 export function MoneyCard(): ReactElement {
@@ -23,7 +23,7 @@ export function MoneyCard(): ReactElement {
   const month = monthOf(useCurrentDay())
   const [, showMonth] = useShownMonth()
   const ledger = useLedger()
-  const { balance } = monthTotals(ledger.transactions, month)
+  const { balance, income, expense } = monthTotals(ledger.transactions, month)
   const headline = headlineOf(monthBudget(ledger, month))
 
   function open(): void {
@@ -38,6 +38,12 @@ export function MoneyCard(): ReactElement {
         <Icon icon={ChevronRight} color="muted-foreground" />
       </View>
       {headline && <BudgetBar name={headline.name} progress={headline} />}
+      {!headline && income > 0n && expense > 0n && (
+        <FigureRow>
+          <Figure label="In" value={income} className="text-green-ink" />
+          <Figure label="Out" value={expense} />
+        </FigureRow>
+      )}
     </Card>
   )
 }

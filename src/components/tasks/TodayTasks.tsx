@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { useOpenModule } from "@/components/shell/modules"
 import { Button } from "@/components/ui/Button"
 import { SectionHeading } from "@/components/ui/SectionHeading"
+import { Text } from "@/components/ui/Text"
 import { useNow } from "@/hooks/useNow"
 import { useRecords } from "@/hooks/useRecords"
 import { groupTasks } from "@/lib/tasks/groups"
@@ -23,7 +24,13 @@ export function TodayTasks(): ReactElement | null {
   if (due.length === 0) return null
   return (
     <View>
-      <SectionHeading title="Today" />
+      <SectionHeading title="Today">
+        {Overdue.length > 0 && (
+          <Text variant="caption" className="font-medium text-red-ink">
+            {Overdue.length} overdue
+          </Text>
+        )}
+      </SectionHeading>
       {due.slice(0, SHOWN).map((task, index) => (
         <TaskRow key={task.id} task={task} group={index < Overdue.length ? "Overdue" : "Today"} />
       ))}

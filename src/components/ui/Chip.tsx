@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native"
 import type { ReactElement, ReactNode } from "react"
-import { Pressable, View } from "react-native"
+import { Pressable, ScrollView, View } from "react-native"
 
 import { useColors, useHue, type ColorToken } from "@/hooks/useColors"
 import type { Hue } from "@/lib/hues"
@@ -66,4 +66,26 @@ export function Chip({
 
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   return <View className="flex-row flex-wrap gap-x-1.5">{children}</View>
+}
+
+/** One line of chips that scrolls sideways, from edge to edge of the screen. */
+export function ChipStrip({
+  className,
+  children,
+}: {
+  className?: string
+  children: ReactNode
+}): ReactElement {
+  return (
+    <View className={className}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="items-center gap-1.5 px-4"
+      >
+        {children}
+      </ScrollView>
+    </View>
+  )
 }

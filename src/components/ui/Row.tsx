@@ -5,8 +5,11 @@ import { classes } from "./classes"
 import { Text } from "./Text"
 
 interface Props {
-  title: string
-  detail?: string
+  /** Text, or runs of it. */
+  title: string | ReactElement
+  detail?: string | ReactElement
+  /** How many lines the title and the detail may each take. */
+  lines?: number
   leading?: ReactNode
   /** Shown at the right, as part of what is pressed. */
   trailing?: ReactNode
@@ -20,6 +23,7 @@ interface Props {
 export function Row({
   title,
   detail,
+  lines = 1,
   leading,
   trailing,
   control,
@@ -34,11 +38,11 @@ export function Row({
     <>
       {leading}
       <View className="flex-1">
-        <Text numberOfLines={1} className="font-medium">
+        <Text numberOfLines={lines} className="font-medium">
           {title}
         </Text>
         {detail ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={lines}>
             {detail}
           </Text>
         ) : null}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react"
-import { ScrollView, View } from "react-native"
+import { Keyboard, ScrollView, View } from "react-native"
 
 import { FLOATING_BUTTON_ROOM } from "./Screen"
 
@@ -15,6 +15,7 @@ export function Scroll({
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_ROOM }}
+      onScrollBeginDrag={Keyboard.dismiss}
     >
       <View className={className}>{children}</View>
     </ScrollView>

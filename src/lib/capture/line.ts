@@ -3,7 +3,7 @@ import { hasPassed, TIME_HAS_PASSED } from "@/lib/reminders/timing"
 
 import { amountOf } from "./figures"
 import { readRepeat, type RepeatPhrase } from "./repeats"
-import { dueAt, firstRing, liesAhead, pastDay } from "./schedule"
+import { dueAt, END_OF_DAY, firstRing, liesAhead, pastDay } from "./schedule"
 import { titleOf } from "./spans"
 import { findTypedMoney } from "./typedMoney"
 import type { Capture, CaptureContext } from "./types"
@@ -36,6 +36,13 @@ function readReminder(
   }
 }
 
+function readRepeatingTask({ repeat, rest }: RepeatPhrase, country: Country, now: Date): Capture {
+  const when = readWhen(rest, now, country)
+  // Without a time it is due all day, so today still counts.
+  const first = firstRing({ ...when, time: when.time ?? END_OF_DAY }, repeat, now)
+  return { kind: "task", title: titleOf(when.rest), repeat, ...first, time: when.time }
+}
+
 /** Reads a line in the owner's own words. */
 export function readLine(line: string, country: Country, context: CaptureContext): Capture {
   const { kind, now } = context
@@ -43,6 +50,7 @@ export function readLine(line: string, country: Country, context: CaptureContext
   if (kind === "reminder" || (!kind && (rhythm.repeat || rhythm.isUnsupported))) {
     return readReminder(rhythm, country, context)
   }
+  if (kind === "task" && rhythm.repeat) return readRepeatingTask(rhythm, country, now)
 
   const when = readWhen(line, now, country)
   const isChosenMoney = kind === "expense" || kind === "income"

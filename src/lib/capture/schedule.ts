@@ -5,7 +5,7 @@ import { MORNING, suggestedTime } from "@/lib/reminders/timing"
 import type { Capture, CaptureRepeat } from "./types"
 import type { NamedDay, When } from "./when"
 
-const END_OF_DAY = "23:59"
+export const END_OF_DAY = "23:59"
 // A date this close ahead is a plan, and not a payment from almost a year ago.
 const NEAR_DAYS = 14
 // Enough days to hold one real occurrence, even of a 31st or a 29 February.

@@ -35,6 +35,7 @@ const BEFORE_PAUSE = new RegExp(`^(?:\\s*[\\0,(–-]| ${JOINING}\\b)`, "i")
 const LEADS_TO_AMOUNT = /\b(?:for|of|worth|costs?|was|at) $/i
 
 const PAYS = /\b(?:pay|repay|payment|renew|transfer|deposit|invest)\b/i
+const PAYS_OUT = /^[\s\0]*(?:to )?(?:pay|send|give)\b/i
 const PAID = /\b(?:spent|paid|bought|gave|sent|lent|donated|ordered|purchased|debited|cost)\b/i
 const RECEIVED = either(
   /\b(?:rec(?:ei|ie)ved|earned|credited|landed|refunded|reimbursed|sold|won|got paid)\b/,
@@ -86,10 +87,12 @@ function likeliest(figures: Figure[]): Figure | undefined {
   return marked ?? [...figures].sort((a, b) => score(a) - score(b)).at(-1)
 }
 
-function directionOf({ sign }: Figure, words: string): Direction {
+function directionOf({ sign }: Figure, words: string, isFromPayer: boolean): Direction {
   if (sign) return sign === "+" ? "income" : "expense"
   if (RECEIVED.test(words)) return "income"
-  const isEarned = EARNINGS.test(words) && !PAID.test(words) && !PAID_TO_OTHERS.test(words)
+  if (PAID.test(words)) return "expense"
+  if (isFromPayer) return "income"
+  const isEarned = EARNINGS.test(words) && !PAID_TO_OTHERS.test(words) && !PAYS_OUT.test(words)
   return isEarned ? "income" : "expense"
 }
 
@@ -108,7 +111,7 @@ function looksLikePrice(figure: Figure, title: string, now: Date): boolean {
 export function findTypedMoney(
   text: string,
   country: Country,
-  { now, isKnownPayee }: CaptureContext,
+  { now, isKnownPayee, isKnownPayer }: CaptureContext,
   insist: boolean
 ): TypedMoney | undefined {
   const figures = findFigures(text, country)
@@ -119,12 +122,12 @@ export function findTypedMoney(
 
   const lead = LEADS_TO_AMOUNT.exec(figure.before)?.[0].length ?? 0
   const words = blank(text, { start: figure.start - lead, end: figure.end })
-  const direction = directionOf(figure, words)
   const title = titleOf(
     [OPENING_COMMAND, CLOSING_COMMAND, OPENING_LINK].reduce(blankMatches, words)
   )
 
   const isRemembered = title !== "" && isKnownPayee?.(title) === true
+  const direction = directionOf(figure, words, isRemembered && isKnownPayer?.(title) === true)
   const isListed = guessCategoryId(title, direction) !== undefined
   // "book 250" names a thing, where "book flight 4500" is an errand.
   const isNoun = isRemembered || (isListed && !title.includes(" "))

@@ -11,6 +11,8 @@ export interface CaptureContext {
   kind?: CaptureKind
   /** Tips a doubtful line towards money. */
   isKnownPayee?: (title: string) => boolean
+  /** Makes it income, where the words don't say which way the money went. */
+  isKnownPayer?: (title: string) => boolean
 }
 
 export interface Capture {

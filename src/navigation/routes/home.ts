@@ -1,1 +1,5 @@
-export const homeRoutes = {}
+import { SearchScreen } from "@/screens/home/SearchScreen"
+
+export const homeRoutes = {
+  Search: () => SearchScreen,
+}

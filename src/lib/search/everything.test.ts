@@ -1,0 +1,71 @@
+import fc from "fast-check"
+import { expect, it } from "vitest"
+
+import { newNote } from "@/lib/notes/actions"
+import { newTask } from "@/lib/tasks/actions"
+import { justTrashed } from "@/lib/trash/mark"
+
+import { entry } from "../../../test/support/finance"
+import { openTestStore, putAll } from "../../../test/support/records"
+import { searchEverything } from "./everything"
+import { latestBy } from "./latest"
+import { previewNote } from "./preview"
+
+const on = day => new Date(`2027-03-0${day}T10:00`)
+
+async function searchIn(lists) {
+  const { store } = await openTestStore()
+  for (const [name, records] of Object.entries(lists)) await store.commit(putAll(name, records))
+  return (query, limit = 5) =>
+    searchEverything(store.records(), query, limit).map(({ name, count, hits }) => [
+      name,
+      count,
+      ...hits.map(hit => hit.item.id),
+    ])
+}
+
+it("leaves out locked bodies and the trash, and puts title matches first", async () => {
+  const locked = newNote(on(4), { id: "locked", title: "Diary", body: "rent", locked: true })
+  const search = await searchIn({
+    notes: [
+      newNote(on(1), { id: "title", title: "Rent" }),
+      newNote(on(2), { id: "body", body: "the rent" }),
+      newNote(on(3), { title: "Rent", trash: justTrashed(on(3)) }),
+      locked,
+    ],
+    vaultDocs: [{ id: "doc", name: "Rent", extension: ".pdf", trash: justTrashed(on(3)) }],
+  })
+  expect(search("rent")).toEqual([["Notes", 2, "title", "body"]])
+  expect(search("diary")).toEqual([["Notes", 1, "locked"]])
+  expect(previewNote(locked, ["rent"]).preview).toBe("")
+})
+
+it("counts every match and hands back the best", async () => {
+  const search = await searchIn({
+    tasks: [
+      newTask(on(1), { id: "open", notes: "Loan papers" }),
+      newTask(on(2), { id: "done", title: "Loan", done: true }),
+    ],
+    transactions: [3, 9, 5].map(day =>
+      entry({ id: `${day}`, note: "loan", date: `2027-03-0${day}` })
+    ),
+  })
+  expect(search("LOAN", 2)).toEqual([
+    ["Tasks", 2, "open", "done"],
+    ["Transactions", 3, "9", "5"],
+    ["Calculators", 1, "emi"],
+  ])
+  expect(search("bmi calculator")).toEqual([["Calculators", 1, "bmi"]])
+  expect(search(" \u0301")).toEqual([])
+})
+
+it("picks the same latest items as a full sort", () => {
+  const dates = fc.array(fc.integer({ min: 10, max: 40 }), { maxLength: 300, size: "max" })
+  fc.assert(
+    fc.property(dates, fc.integer({ min: 1, max: 40 }), (days, count) => {
+      const items = days.map((day, index) => ({ date: String(day), day, index }))
+      const sorted = [...items].sort((a, b) => b.day - a.day || b.index - a.index)
+      expect(latestBy(items, "date", count)).toEqual(sorted.slice(0, count))
+    })
+  )
+})
