@@ -6,40 +6,41 @@ import { Button } from "@/components/ui/Button"
 import { List } from "@/components/ui/List"
 import { SectionHeading } from "@/components/ui/SectionHeading"
 import type { Search } from "@/hooks/search/useSearch"
-import { useCountry } from "@/hooks/useRegion"
-import { formatNumber } from "@/lib/money/format"
-import type { Hit, ResultGroup } from "@/lib/search/everything"
+import type { GroupName, Hit, ResultGroup } from "@/lib/search/everything"
 import { searchTerms } from "@/lib/search/fold"
 
 import { TermsContext } from "./Highlighted"
 import { Result } from "./Result"
 
+const PREVIEWED = 3
+
 type Line = { id: string; hit: Hit } | { id: string; heading: ResultGroup }
 
-function linesOf(group: ResultGroup): Line[] {
-  const results = group.hits.map(hit => ({ id: `${group.name}/${hit.item.id}`, hit }))
+function linesOf(group: ResultGroup, scope: GroupName | undefined): Line[] {
+  if (scope && scope !== group.name) return []
+  const hits = scope ? group.hits : group.hits.slice(0, PREVIEWED)
+  const results = hits.map(hit => ({ id: `${group.name}/${hit.item.id}`, hit }))
   return [{ id: group.name, heading: group }, ...results]
 }
 
 export function ResultList({
   query,
   scope,
-  shown,
+  groups,
   narrowTo,
   showMore,
-}: Pick<Search, "query" | "scope" | "shown" | "narrowTo" | "showMore">): ReactElement {
-  const country = useCountry()
+}: Pick<Search, "query" | "scope" | "groups" | "narrowTo" | "showMore">): ReactElement {
   const scrollReset = useScrollReset(`${scope}/${query}`)
 
   function renderLine({ item }: { item: Line }): ReactElement {
     if ("hit" in item) return <Result hit={item.hit} />
-    const { name, count, hits } = item.heading
+    const { name, hits } = item.heading
     return (
       <SectionHeading title={name}>
-        {!scope && count > hits.length && (
+        {!scope && hits.length > PREVIEWED && (
           <Button
             variant="ghost"
-            label={`See all ${formatNumber(String(count), country)}`}
+            label={`More ${name.toLowerCase()}`}
             className="-mr-3"
             onPress={() => narrowTo(name)}
           />
@@ -52,7 +53,7 @@ export function ResultList({
     <TermsContext value={searchTerms(query)}>
       <List
         {...scrollReset}
-        data={shown.flatMap(linesOf)}
+        data={groups.flatMap(group => linesOf(group, scope))}
         getItemType={line => ("hit" in line ? line.hit.group : "heading")}
         onScrollBeginDrag={Keyboard.dismiss}
         renderItem={renderLine}

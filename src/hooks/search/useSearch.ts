@@ -8,7 +8,6 @@ import {
   type ResultGroup,
 } from "@/lib/search/everything"
 
-const PREVIEWED = 3
 const FIRST_PAGE = 30
 
 export interface Search {
@@ -19,7 +18,6 @@ export interface Search {
   groups: ResultGroup[]
   /** The group that is listed in full, if any. */
   scope: GroupName | undefined
-  shown: ResultGroup[]
   type(text: string): void
   narrowTo(scope: GroupName | undefined): void
   showMore(): void
@@ -43,13 +41,10 @@ export function useSearch(): Search {
     isReady,
     groups,
     scope: whole?.name,
-    shown: whole
-      ? [whole]
-      : groups.map(group => ({ ...group, hits: group.hits.slice(0, PREVIEWED) })),
     type: text => setWanted({ query: text, limit: FIRST_PAGE }),
     narrowTo,
     showMore() {
-      if (whole && whole.count > limit) setWanted(latest => ({ ...latest, limit: limit * 2 }))
+      if (whole?.hits.length === limit) setWanted(latest => ({ ...latest, limit: limit * 2 }))
     },
   }
 }

@@ -4,10 +4,11 @@ import { compareText } from "@/lib/lists"
 import { countryOf } from "@/lib/money/country"
 import { noteSearch } from "@/lib/notes/list"
 import type { RecordOf, Records } from "@/lib/records/collections"
+import { createPacer } from "@/lib/scheduling"
 import { documentSearch } from "@/lib/vault/list"
 
 import { fold, holdsAll, searchTerms } from "./fold"
-import { latestBy } from "./latest"
+import { latestBy, latestMatches } from "./latest"
 import { createTableSearch } from "./tableSearch"
 
 /** What each group of results holds. */
@@ -25,57 +26,55 @@ export type Hit = { [Name in GroupName]: { group: Name; item: Findable[Name] } }
 
 export interface ResultGroup {
   name: GroupName
-  /** How many match, shown or not. */
-  count: number
   hits: Hit[]
 }
 
-type Finder<Item> = (
-  records: Records,
-  query: string,
-  limit: number
-) => { count: number; best: readonly Item[] }
+type Finder<Item> = (records: Records, query: string, limit: number) => readonly Item[]
 
-const titleSearch = createTableSearch<Findable["Notes"]>(note => (note.trash ? "" : note.title))
+const titleSearch = createTableSearch<Findable["Notes"]>(note => note.title)
 const taskSearch = createTableSearch<Findable["Tasks"]>(task => `${task.title}\n${task.notes}`)
 const reminderSearch = createTableSearch<Findable["Reminders"]>(reminder => reminder.title)
 
+const latestNotes = latestMatches<"updatedAt", Findable["Notes"]>("updatedAt")
+const latestEntries = latestMatches<"date", Findable["Transactions"]>("date")
+
 const FINDERS: { [Name in GroupName]: Finder<Findable[Name]> } = {
   Notes({ notes }, query, limit) {
-    const found = noteSearch.find(notes, query).filter(note => !note.trash)
-    const tiers = [titleSearch.find(notes, query), found]
-    const best = new Set(tiers.flatMap(tier => latestBy(tier, "updatedAt", limit)))
-    return { count: found.length, best: [...best] }
+    const titlesFirst = [titleSearch, noteSearch].flatMap(search =>
+      latestNotes(notes, limit, part => search.find(part, query).filter(note => !note.trash))
+    )
+    return [...new Set(titlesFirst)]
   },
   Tasks({ tasks }, query, limit) {
-    const found = taskSearch.find(tasks, query)
-    const tiers = [found.filter(task => !task.done), found.filter(task => task.done)]
-    return { count: found.length, best: tiers.flatMap(tier => latestBy(tier, "createdAt", limit)) }
+    const found = taskSearch.find(tasks, query).reverse()
+    const open = found.filter(task => !task.done)
+    return open.length >= limit ? open : open.concat(found.filter(task => task.done))
   },
   Reminders({ reminders }, query, limit) {
     const found = reminderSearch.find(reminders, query)
     const past = found.filter(({ status }) => status !== "scheduled")
-    const coming = found
+    return found
       .filter(({ status }) => status === "scheduled")
       .sort((a, b) => compareText(a.fireAt, b.fireAt))
-    return { count: found.length, best: coming.concat(latestBy(past, "fireAt", limit)) }
+      .concat(latestBy(past, "fireAt", limit))
   },
   Documents({ vaultDocs }, query, limit) {
     const found = documentSearch.find(vaultDocs, query).filter(doc => !doc.trash)
-    return { count: found.length, best: latestBy(found, "addedAt", limit) }
+    return latestBy(found, "addedAt", limit)
   },
   Transactions(records, query, limit) {
-    const found = findEntries(records, { query }, countryOf(records.settings.countryCode))
-    return { count: found.length, best: latestBy(found, "date", limit) }
+    const country = countryOf(records.settings.countryCode)
+    return latestEntries(records.transactions, limit, transactions =>
+      findEntries({ ...records, transactions }, { query }, country)
+    )
   },
   Calculators(_records, query) {
     const terms = searchTerms(query)
-    // "emi calculator" finds one and "calc" all, without "a" or "to" finding them all too.
-    const telling = terms.filter(term => term.length < 3 || !"calculators".startsWith(term))
-    const best = calculators.filter(({ name, keywords }) =>
+    // "emi calculator" finds one and "calc" all, without "c" finding them all too.
+    const telling = terms.filter(term => term.length < 4 || !"calculators".startsWith(term))
+    return calculators.filter(({ name, keywords }) =>
       holdsAll(fold([name, ...keywords].join(" ")), telling)
     )
-    return { count: best.length, best }
   },
 }
 
@@ -83,18 +82,20 @@ const FINDERS: { [Name in GroupName]: Finder<Findable[Name]> } = {
 export function searchEverything(records: Records, query: string, limit: number): ResultGroup[] {
   if (searchTerms(query).length === 0) return []
   return (Object.keys(FINDERS) as GroupName[]).flatMap(name => {
-    const { count, best } = FINDERS[name](records, query, limit)
-    const hits = best.slice(0, limit).map(item => ({ group: name, item }) as Hit)
-    return count > 0 ? { name, count, hits } : []
+    const best = FINDERS[name](records, query, limit).slice(0, limit)
+    return best.length > 0 ? { name, hits: best.map(item => ({ group: name, item }) as Hit) } : []
   })
 }
 
-/** Folds all text ahead of the first query, a slice at a time. */
+/** Folds all text and picks out the recent records ahead of the first query, a slice at a time. */
 export async function prepareSearch(records: Records): Promise<void> {
   await noteSearch.prepare(records.notes)
   await titleSearch.prepare(records.notes)
   await taskSearch.prepare(records.tasks)
-  await reminderSearch.prepare(records.reminders)
-  await documentSearch.prepare(records.vaultDocs)
   await transactionSearch.prepare(records.transactions)
+  const pace = createPacer()
+  for (const find of Object.values(FINDERS)) {
+    await pace()
+    find(records, "e", 1)
+  }
 }

@@ -1,4 +1,6 @@
 import { compareText } from "@/lib/lists"
+import { Table, type Identified } from "@/lib/records/table"
+import { cached } from "@/lib/records/views"
 
 /**
  * The `count` items with the latest date in `field`; of equals, the later in the list comes first.
@@ -21,4 +23,29 @@ export function latestBy<Field extends string, Item extends Record<Field, string
     if (date >= bar && (date !== bar || tiesLeft-- > 0)) passed.push(items[index])
   }
   return passed.sort((a, b) => compareText(b[field], a[field])).slice(0, count)
+}
+
+const RECENT = 500
+
+type LatestMatches<Item extends Identified> = (
+  table: Table<Item>,
+  count: number,
+  findIn: (part: Table<Item>) => readonly Item[]
+) => Item[]
+
+/** Finds a table's latest matches. A common word has enough among the recent records to stop there. */
+export function latestMatches<
+  Field extends string,
+  Item extends Identified & Record<Field, string>,
+>(field: Field): LatestMatches<Item> {
+  const recentOf = cached((table: Table<Item>) =>
+    table.size <= RECENT
+      ? table
+      : new Table([{ records: latestBy(table.all(), field, RECENT).reverse(), length: 0 }])
+  )
+  return (table, count, findIn) => {
+    const recent = recentOf(table)
+    const found = findIn(recent)
+    return latestBy(found.length >= count || recent === table ? found : findIn(table), field, count)
+  }
 }

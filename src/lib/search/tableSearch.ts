@@ -14,17 +14,27 @@ export interface TableSearch<Item extends Identified> {
 export function createTableSearch<Item extends Identified>(
   textOf: (record: Item) => string
 ): TableSearch<Item> {
-  const foldedTexts = cached((records: readonly Item[]) =>
-    records.map(record => fold(textOf(record)))
-  )
+  // One text a page lets the engine's own search skip the records that don't match.
+  const foldedPage = cached((records: readonly Item[]) => {
+    const texts = records.map(record => fold(textOf(record)))
+    let length = 0
+    return { text: texts.join("\n"), ends: texts.map(text => (length += text.length + 1)) }
+  })
   return {
     find(table, query) {
-      const terms = searchTerms(query)
+      const [longest, ...others] = searchTerms(query).sort((a, b) => b.length - a.length)
+      if (longest === undefined) return table.all().slice()
       const matches: Item[] = []
       for (const { records } of table.pages) {
-        const texts = foldedTexts(records)
-        for (let index = 0; index < texts.length; index++) {
-          if (holdsAll(texts[index], terms)) matches.push(records[index])
+        const { text, ends } = foldedPage(records)
+        let index = 0
+        for (let at = text.indexOf(longest); at >= 0; at = text.indexOf(longest, ends[index++])) {
+          while (ends[index] <= at) index++
+          if (
+            others.length === 0 ||
+            holdsAll(text.slice(index > 0 ? ends[index - 1] : 0, ends[index]), others)
+          )
+            matches.push(records[index])
         }
       }
       return matches
@@ -33,7 +43,7 @@ export function createTableSearch<Item extends Identified>(
       const pace = createPacer()
       for (const { records } of table.pages) {
         await pace()
-        foldedTexts(records)
+        foldedPage(records)
       }
     },
   }
