@@ -90,3 +90,14 @@ test("the full form starts filled in, and the line stays until that is saved", a
     { note: "uber", date: "2027-03-09", categoryId: "transport" },
   ])
 })
+
+test("a reminder repeats, and one with an amount is a bill", async ({ app }) => {
+  await add(app, "remind me to pay rent every month on the 1st")
+  await app.tap("Allow")
+  await add(app, "netflix 15.49 every month on the 20th")
+  await expect(app.text("Bill added to Finance")).toBeVisible()
+  expect(await app.stored("reminders")).toMatchObject([
+    { title: "pay rent", firstAt: "2027-04-01T09:00", repeat: "monthly" },
+    { title: "netflix", bill: { amountMinor: 1549, categoryId: "entertainment" } },
+  ])
+})

@@ -11,7 +11,7 @@ import type { Entry, Picks } from "@/lib/capture/entry"
 import { captureKinds } from "@/lib/capture/kinds"
 import type { CaptureKind } from "@/lib/capture/types"
 
-import { lookOfKind } from "./kindIcons"
+import { lookOfKind } from "./kindLook"
 import { AmountChip, MoneyChips } from "./MoneyChips"
 import { WhenChips } from "./WhenChips"
 
@@ -25,12 +25,15 @@ interface Props {
 /** What would be saved, as chips that change it. */
 export function EntryPreview({ entry, error, onPick, onOpenForm }: Props): ReactElement {
   const { kind, title, money, amountMinor, amountProblem, notice } = entry
-  const look = lookOfKind(kind)
+  const look = lookOfKind(entry)
   const problem = error ?? amountProblem
 
   async function chooseKind(): Promise<void> {
     const kinds = Object.keys(captureKinds) as CaptureKind[]
-    const options = kinds.map(value => ({ value, ...lookOfKind(value) }))
+    const options = kinds.map(value => ({
+      value,
+      ...(value === kind ? look : lookOfKind({ kind: value })),
+    }))
     const chosen = await askToChoose({ title: "Save as", options, current: kind })
     if (chosen) onPick({ kind: chosen })
   }

@@ -12,7 +12,7 @@ import { HueContext, useColors } from "@/hooks/useColors"
 
 import { EntryPreview } from "./EntryPreview"
 import { Examples } from "./Examples"
-import { lookOfKind } from "./kindIcons"
+import { lookOfKind } from "./kindLook"
 
 /** One field for every module. It takes the hue of the one that the text is headed for. */
 export function QuickAddField({ offersExamples }: { offersExamples: boolean }): ReactElement {
@@ -22,7 +22,7 @@ export function QuickAddField({ offersExamples }: { offersExamples: boolean }): 
   const { text, entry, error, prepare, type, pick, save, openForm } = useQuickAdd(() =>
     input.current?.focus()
   )
-  const hue = entry ? lookOfKind(entry.kind).hue : "blue"
+  const hue = entry ? lookOfKind(entry).hue : "blue"
   const isActive = isFocused || entry !== null
 
   return (

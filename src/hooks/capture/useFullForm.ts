@@ -27,17 +27,16 @@ export function useFullForm(onSaved: () => void): FullForm {
   }, [isFocused])
 
   return {
-    open({ kind, title, money, amountMinor, date, time, repeat }) {
+    open({ kind, title, money, amountMinor, date, time, repeat, repeatFrom }) {
       const count = (): number => store.records()[captureKinds[kind].collection].size
       const countBefore = count()
       wasSaved.current = () => count() > countBefore
-      const plan = { title, date, time, repeat }
+      const plan = { title, date, time, repeat, repeatFrom }
+      const terms = money && { ...money, amountMinor }
       if (kind === "task") navigation.navigate("TaskForm", { draft: plan })
-      else if (kind === "reminder") navigation.navigate("ReminderForm", { draft: plan })
-      else
-        navigation.navigate("TransactionForm", {
-          draft: { ...money, amountMinor, date, note: title },
-        })
+      else if (kind === "reminder")
+        navigation.navigate("ReminderForm", { draft: { ...plan, bill: terms } })
+      else navigation.navigate("TransactionForm", { draft: { ...terms, date, note: title } })
     },
     openNote(id) {
       Keyboard.dismiss()

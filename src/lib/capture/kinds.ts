@@ -1,6 +1,7 @@
+import { billWords } from "@/lib/bills/words"
 import type { CollectionName } from "@/lib/records/collections"
 
-import type { CaptureKind } from "./types"
+import type { Capture, CaptureKind } from "./types"
 
 /** What each kind is called, and where it is kept. */
 export const captureKinds = {
@@ -13,3 +14,13 @@ export const captureKinds = {
   CaptureKind,
   { label: string; module: string; collection: CollectionName }
 >
+
+type Module = (typeof captureKinds)[CaptureKind]["module"]
+
+/** The same for a reading, in which a reminder with an amount is a bill. */
+export function describeKind({ kind, direction }: Pick<Capture, "kind" | "direction">): {
+  label: string
+  module: Module
+} {
+  return direction ? { label: billWords[direction].name, module: "Finance" } : captureKinds[kind]
+}

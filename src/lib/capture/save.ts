@@ -1,8 +1,9 @@
 import { dayOf } from "@/lib/dates/days"
 import { UserFacingError } from "@/lib/errors"
 import { saveTransaction } from "@/lib/finance/transactions"
+import { countryOf } from "@/lib/money/country"
 import { saveNoteText } from "@/lib/notes/actions"
-import { put, type Action, type Change } from "@/lib/records/changes"
+import { put, type Action } from "@/lib/records/changes"
 import { saveReminder } from "@/lib/reminders/actions"
 import { saveTask } from "@/lib/tasks/actions"
 
@@ -15,29 +16,31 @@ function whatIsMissing({ kind, title, body, money, ...entry }: Entry): string | 
   return kind === "note" ? "Write the note first." : `Give the ${kind} a title.`
 }
 
-/** Counts a new series from the day that was meant, such as a 31st that this month lacks. */
-function countedFrom(day: string, change: Change): Change {
-  if (change.collection === "reminders" && change.record) {
-    const reminder = change.record
-    return put("reminders", { ...reminder, firstAt: day + reminder.firstAt.slice(day.length) })
-  }
-  if (change.collection === "tasks" && change.record) {
-    const task = change.record
-    return put("tasks", { ...task, repeatFrom: { dueDate: day, dueTime: task.dueTime } })
-  }
-  return change
+function addTask(
+  id: string,
+  { title, date, time, repeat = "none", repeatFrom }: Entry,
+  today: string
+): Action {
+  const dueTime = time ?? null
+  const add = saveTask(id, { title, dueDate: date ?? (time ? today : null), dueTime, repeat })
+  if (!repeatFrom) return add
+  // The series counts from the day that was meant, such as a 31st that this month lacks.
+  return (records, now) =>
+    add(records, now).map(change =>
+      change.collection === "tasks" && change.record
+        ? put("tasks", { ...change.record, repeatFrom: { dueDate: repeatFrom, dueTime } })
+        : change
+    )
 }
 
 function actionFor(id: string, entry: Entry, decimals: number, today: string): Action {
-  const { kind, title, body = "", money, amountMinor = 0, date, time, repeat = "none" } = entry
+  const { kind, title, body = "", money, amountMinor = 0, date = today, time, repeatFrom } = entry
+  const terms = money && { ...money, amountMinor, decimals, toAccountId: null }
+  const repeat = entry.repeat ?? "none"
   if (kind === "note") return saveNoteText(id, { title, body })
-  if (kind === "reminder") return saveReminder(id, { title, date, time, repeat })
-  if (money) {
-    const fields = { amountMinor, decimals, date: date ?? today, note: title, toAccountId: null }
-    return saveTransaction({ id, ...money, ...fields })
-  }
-  const dueDate = date ?? (time ? today : null)
-  return saveTask(id, { title, dueDate, dueTime: time ?? null, repeat })
+  if (kind === "reminder")
+    return saveReminder(id, { title, date, time, repeat, repeatFrom, bill: terms })
+  return terms ? saveTransaction({ id, ...terms, date, note: title }) : addTask(id, entry, today)
 }
 
 /** Adds the entry under `id`, in the module that it belongs to. */
@@ -45,13 +48,7 @@ export function saveEntry(id: string, entry: Entry): Action {
   return (records, now) => {
     const missing = whatIsMissing(entry)
     if (missing) throw new UserFacingError(missing)
-    const { repeatFrom } = entry
-    const changes = actionFor(
-      id,
-      entry,
-      records.settings.currencyDecimals,
-      dayOf(now)
-    )(records, now)
-    return repeatFrom ? changes.map(change => countedFrom(repeatFrom, change)) : changes
+    const { decimals } = countryOf(records.settings.countryCode)
+    return actionFor(id, entry, decimals, dayOf(now))(records, now)
   }
 }

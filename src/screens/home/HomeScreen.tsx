@@ -4,6 +4,7 @@ import Search from "lucide-react-native/icons/search"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { DueBills } from "@/components/bills/DueBills"
 import { QuickAddField } from "@/components/capture/QuickAddField"
 import { MoneyCard } from "@/components/finance/MoneyCard"
 import { WelcomeCard } from "@/components/home/WelcomeCard"
@@ -52,6 +53,7 @@ export function HomeScreen(): ReactElement {
           {isNew ? <WelcomeCard /> : <MoneyCard />}
         </View>
         <TodayTasks />
+        <DueBills />
         <NextReminders />
       </Scroll>
     </Screen>
