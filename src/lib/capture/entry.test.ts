@@ -51,6 +51,8 @@ it("takes a category that the title names, and none that is hidden or of the oth
 
 it.each([
   ["lunch €12", /another currency/],
+  ["lunch 120+45", /more than one amount/],
+  ["chai 40\nsamosa 20", /more than one amount/],
   ["expense: lunch", /Add an amount/],
   ["remind me tomorrow", /Give the reminder a title/],
   ["remind me to stretch today at 8am", /has passed/],
@@ -58,6 +60,20 @@ it.each([
 ])("refuses %s", async (text, reason) => {
   const { add } = await openQuickAdd()
   await expect(add(text)).rejects.toThrow(reason)
+})
+
+it.each([
+  ["salary 52000 every month on the last day", {}, { date: "2027-02-28", direction: "income" }],
+  ["pay salary 12000 every month", {}, { direction: "expense" }],
+  ["bus 534 fare 30", {}, { amountMinor: 3000 }],
+  [
+    "Your card bill of Rs 4,500.00 is due on 20-02-2027. Min due Rs 225.",
+    { kind: "reminder" },
+    { date: "2027-02-20", time: "09:00" },
+  ],
+])("reads %s", async (text, picks, expected) => {
+  const { read } = await openQuickAdd()
+  expect(read(text, picks)).toMatchObject(expected)
 })
 
 it("keeps a pick until the text says something new about it", async () => {

@@ -1,7 +1,6 @@
 import type { Country } from "@/lib/money/country"
 import { hasPassed, TIME_HAS_PASSED } from "@/lib/reminders/timing"
 
-import { amountOf } from "./figures"
 import { readRepeat, type RepeatPhrase } from "./repeats"
 import { dueAt, END_OF_DAY, firstRing, liesAhead, pastDay } from "./schedule"
 import { titleOf } from "./spans"
@@ -28,7 +27,7 @@ function readReminder(
     ...(money?.isBill && {
       title: money.billTitle,
       direction: money.direction,
-      ...amountOf(money.figure, country),
+      ...money.amount,
     }),
     repeat,
     notice: hasPassed(`${ring.date}T${ring.time}`, context.now) ? TIME_HAS_PASSED : undefined,
@@ -62,7 +61,7 @@ export function readLine(line: string, country: Country, context: CaptureContext
   return {
     kind: direction,
     title: money?.title ?? titleOf(when.rest),
-    ...(money && amountOf(money.figure, country)),
+    ...money?.amount,
     date: pastDay(when, now),
   }
 }

@@ -18,11 +18,12 @@ function whatIsMissing({ kind, title, body, money, ...entry }: Entry): string | 
 
 function addTask(
   id: string,
-  { title, date, time, repeat = "none", repeatFrom }: Entry,
+  { title, date, time, repeat, repeatFrom }: Entry,
   today: string
 ): Action {
   const dueTime = time ?? null
-  const add = saveTask(id, { title, dueDate: date ?? (time ? today : null), dueTime, repeat })
+  const dueDate = date ?? (time ? today : null)
+  const add = saveTask(id, { title, dueDate, dueTime, repeat: repeat ?? "none" })
   if (!repeatFrom) return add
   // The series counts from the day that was meant, such as a 31st that this month lacks.
   return (records, now) =>

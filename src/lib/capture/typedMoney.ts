@@ -1,14 +1,14 @@
 import type { Country } from "@/lib/money/country"
 
 import { guessCategoryId, isCountable } from "./categories"
-import { findFigures, type Figure } from "./figures"
+import { amountOf, findFigures, type Figure } from "./figures"
 import { anyOf, blank, blankMatches, either, titleOf } from "./spans"
-import type { CaptureContext, Direction } from "./types"
+import type { Capture, CaptureContext, Direction } from "./types"
 import { ERRAND, NUMBERED, ORDERED, UNIT } from "./words"
 
 /** The likeliest amount in a typed line, and how far to believe it. */
 export interface TypedMoney {
-  figure: Figure
+  amount: Pick<Capture, "amountMinor" | "amountProblem">
   direction: Direction
   title: string
   /** The number is an amount rather than a count or a label. */
@@ -87,6 +87,22 @@ function likeliest(figures: Figure[]): Figure | undefined {
   return marked ?? [...figures].sort((a, b) => score(a) - score(b)).at(-1)
 }
 
+// In "bus 534 fare 30", these price the thing before them.
+const PRICE_OF = /^(?:fare|ticket|fee|bill)s?$/i
+const SEVERAL = "There is more than one amount here. Add them one by one, or set the total."
+
+/** A sum such as "120+45", or a list such as "chai 40 samosa 20". */
+function holdsSeveral(text: string, prices: Figure[]): boolean {
+  const items = prices.filter(figure => {
+    const word = figure.before.trimEnd().split(" ").at(-1) ?? ""
+    return (
+      digitsOf(figure) > 1 && !PRICE_OF.test(word) && guessCategoryId(word, "expense") !== undefined
+    )
+  })
+  const marked = items.filter(figure => figure.currency)
+  return /\d(?:\+ ?| \+ )\d/.test(text) || (items.length > 1 && marked.length !== 1)
+}
+
 function directionOf({ sign }: Figure, words: string, isFromPayer: boolean): Direction {
   if (sign) return sign === "+" ? "income" : "expense"
   if (RECEIVED.test(words)) return "income"
@@ -116,8 +132,8 @@ export function findTypedMoney(
 ): TypedMoney | undefined {
   const figures = findFigures(text, country)
   const possible = figures.filter(each => couldBeAmount(each) && !isCount(each))
-  const figure =
-    likeliest(possible.filter(each => !isLabel(each))) ?? likeliest(insist ? figures : possible)
+  const prices = possible.filter(each => !isLabel(each))
+  const figure = likeliest(prices) ?? likeliest(insist ? figures : possible)
   if (!figure) return undefined
 
   const lead = LEADS_TO_AMOUNT.exec(figure.before)?.[0].length ?? 0
@@ -137,7 +153,7 @@ export function findTypedMoney(
     !figure.sign && (isErrand || (PENDING.test(words) && !OPENING_COMMAND.test(words)))
   const isMarked = Boolean(figure.currency ?? figure.sign) || figure.scale > 0
   return {
-    figure,
+    amount: holdsSeveral(text, prices) ? { amountProblem: SEVERAL } : amountOf(figure, country),
     direction,
     title,
     isAmount:

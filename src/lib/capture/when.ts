@@ -33,7 +33,7 @@ const LEAD_IN =
 const DEADLINE = /^(?:by|due|before|until|till)\b/i
 const DAY_OF_MONTH = new RegExp(
   "\\b(?:(?:due )?(?:on|by|before|due) (?:the )?|(?:(?:on )?[a-z]{3,6}day )?the |(?<=\\0 ?)|(?=\\w+ \\0))" +
-    "(?:([1-9]|[12]\\d|3[01])(?:st|nd|rd|th)|last day(?= \\0))(?: of (?:the|this) month|(?: of)? (next month))?" +
+    "(?:([1-9]|[12]\\d|3[01])(?:st|nd|rd|th)|last day(?= \\0)|(?<=\\0 (?:on )?(?:the )?)last day)(?: of (?:the|this) month|(?: of)? (next month))?" +
     "(?= *(?:$|[^a-z ]|(?:at|to|for|about|in|rs)\\b))",
   "i"
 )

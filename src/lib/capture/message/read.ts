@@ -2,7 +2,7 @@ import { addDays, dayOf } from "@/lib/dates/days"
 import type { Country } from "@/lib/money/country"
 
 import { amountOf, findFigures } from "../figures"
-import { pastDay } from "../schedule"
+import { firstRing, pastDay } from "../schedule"
 import { blank, titleOf } from "../spans"
 import type { Capture, CaptureContext } from "../types"
 import { movedFigure } from "./amount"
@@ -53,10 +53,13 @@ export function readMessage(
       date: days.map(day => pastDay(day, now)).find(day => day <= addDays(today, 1)) ?? today,
     }
   }
+  const due = verdict === "due" ? days.find(({ day = "" }) => day >= today)?.day : undefined
   return {
     kind: chosen,
     title: titleOf(plain),
-    date: verdict === "due" ? days.find(({ day = "" }) => day >= today)?.day : undefined,
+    date: due,
+    ...(chosen === "reminder" &&
+      firstRing({ day: due, isDeadline: true, rest: "" }, undefined, now)),
     notice: hasMoved || kind ? undefined : NOTICES[verdict],
   }
 }
