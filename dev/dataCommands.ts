@@ -21,6 +21,7 @@ export function addDataCommands(services: Services): void {
 
   async function uninstall(): Promise<void> {
     await database.clear()
+    await services.usageLog.clear()
     for (const folder of ["documents", "cache"]) await services.files.remove(folder)
   }
 
@@ -46,7 +47,8 @@ export function addDataCommands(services: Services): void {
     const records = await database.getMany(await database.getAllKeys())
     const paths = await blobs.paths()
     const contents = await Promise.all(paths.map(async path => (await blobs.get(path))?.text()))
-    return JSON.stringify([records, localStorage, paths, contents])
+    const log = services.usageLog.state.getState()
+    return JSON.stringify([records, localStorage, paths, contents, log])
   }
 
   const restart = (): void => location.reload()

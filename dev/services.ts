@@ -1,7 +1,9 @@
 import type { Services } from "@/lib/services"
 
 import { addDataCommands } from "./dataCommands"
+import { AdSlot } from "./standIns/AdSlot"
 import { clock } from "./standIns/clock"
+import { codec } from "./standIns/codec"
 import { cryptography } from "./standIns/cryptography"
 import { DatePicker } from "./standIns/DatePicker"
 import { filePicker, files } from "./standIns/files"
@@ -12,17 +14,19 @@ import { createReminderServices } from "./standIns/reminders"
 import { sharing } from "./standIns/sharing"
 import { storage } from "./standIns/storage"
 import { backButton, foreground, haptics, system } from "./standIns/system"
-import { createCollectedTelemetry } from "./standIns/telemetry"
+import { createTelemetryServices } from "./standIns/usageLog"
 import { viewer } from "./standIns/viewer"
-import { addCommand, exposeControls } from "./workbench/controls"
+import { exposeControls } from "./workbench/controls"
 
 export function createBrowserServices(): Services {
-  const telemetry = createCollectedTelemetry()
   const services: Services = {
     ...createReminderServices(),
+    ...createTelemetryServices(),
     ...lockServices,
+    AdSlot,
     backButton,
     clock,
+    codec,
     cryptography,
     DatePicker,
     filePicker,
@@ -34,13 +38,8 @@ export function createBrowserServices(): Services {
     sharing,
     storage,
     system,
-    telemetry,
     viewer,
   }
-  addCommand("readTelemetry", () => ({
-    events: telemetry.events,
-    errors: telemetry.errors.map(String),
-  }))
   addDataCommands(services)
   exposeControls()
   return services

@@ -1,5 +1,6 @@
 import type { BackButton, Foreground, Haptics, Presence, System } from "@/lib/services/system"
 
+import { version } from "../../package.json"
 import { addCommand } from "../workbench/controls"
 import { showSystemCard } from "../workbench/SystemCards"
 import { moveClock } from "./clock"
@@ -56,6 +57,7 @@ window.addEventListener("keydown", event => event.key === "Escape" && pressBack(
 export const haptics: Haptics = { tick: () => undefined }
 
 export const system: System = {
+  appVersion: version,
   regionCode: () => new Intl.Locale(navigator.language).region ?? null,
   hideSplash: () => document.body.setAttribute("data-launched", ""),
   openSettings: async () =>

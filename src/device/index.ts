@@ -2,6 +2,7 @@ import { createAsyncStorage } from "@react-native-async-storage/async-storage"
 
 import type { Services } from "@/lib/services"
 
+import { codec } from "./codec"
 import { cryptography } from "./cryptography"
 import { DatePicker } from "./DatePicker"
 import { filePicker, files } from "./files"
@@ -11,15 +12,19 @@ import { printer } from "./printer"
 import { createReminderServices } from "./reminders"
 import { sharing } from "./sharing"
 import { backButton, clock, createSystem, foreground, haptics } from "./system"
-import { telemetry } from "./telemetry"
+import { createTelemetryServices } from "./telemetry"
 import { viewer } from "./viewer"
 
 export function createDeviceServices(): Services {
   return {
     ...createReminderServices(),
+    ...createTelemetryServices(),
     ...lockServices,
+    // No ad vendor is taken, so every slot stays collapsed.
+    AdSlot: () => null,
     backButton,
     clock,
+    codec,
     cryptography,
     DatePicker,
     filePicker,
@@ -31,7 +36,6 @@ export function createDeviceServices(): Services {
     sharing,
     storage: createAsyncStorage("pocketfold"),
     system: createSystem(),
-    telemetry,
     viewer,
   }
 }

@@ -12,6 +12,8 @@ import type {
   System,
 } from "@/lib/services/system"
 
+import { version } from "../../package.json"
+
 const toPresence = (status: AppStateStatus): Presence =>
   status === "background" || status === "inactive" ? status : "active"
 
@@ -44,6 +46,7 @@ export const haptics: Haptics = {
 export function createSystem(): System {
   void SplashScreen.preventAutoHideAsync()
   return {
+    appVersion: version,
     regionCode: () => getLocales()[0].regionCode,
     hideSplash: SplashScreen.hide,
     openSettings: () => Linking.openSettings(),

@@ -5,6 +5,7 @@ import { newKey } from "@/lib/sealing/keys"
 
 import { withQuickStretch } from "../../dev/sample/quickStretch"
 import { TEST_PIN } from "../../dev/secrets"
+import { codec } from "../../dev/standIns/codec"
 import { cryptography as fullStrength } from "../../dev/standIns/cryptography"
 import { createSecureStorage } from "../../dev/standIns/secureStorage"
 import { createCollectedTelemetry } from "../../dev/standIns/telemetry"
@@ -16,6 +17,7 @@ export function createTestPhone(overrides = {}) {
   const secure = { values: new Map<string, string>(), fails: false }
   const services = {
     clock: createTestClock(),
+    codec,
     cryptography: withQuickStretch(fullStrength),
     files: createMemoryFiles(),
     secureStorage: createSecureStorage(

@@ -9,7 +9,7 @@ import { IconBadge } from "@/components/ui/Icon"
 import { useRecordStore } from "@/hooks/useRecords"
 import { useServices } from "@/hooks/useServices"
 import { requirePhoneOwner } from "@/lib/locks/biometrics"
-import { eraseEverything } from "@/lib/locks/erase"
+import { ERASE_WARNING, eraseEverything } from "@/lib/locks/erase"
 
 import { GatePage } from "./GatePage"
 
@@ -42,7 +42,7 @@ export function EraseToGetIn({ shortcut, onBack }: Props): ReactElement {
         hue="red"
         className="my-1"
         title={shortcut ? "Or erase everything" : "This erases everything"}
-        message="Every note, task, reminder, document, money record and setting goes for good. If you have a backup file, you can restore it afterwards."
+        message={ERASE_WARNING}
       />
       <TextAnswer
         {...question}

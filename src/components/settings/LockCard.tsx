@@ -1,9 +1,6 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactElement } from "react"
 
 import { usePin } from "@/components/locks/usePin"
-import { Icon } from "@/components/ui/Icon"
-import { Row } from "@/components/ui/Row"
 import { ToggleRow } from "@/components/ui/ToggleRow"
 import { useBiometricsProblem } from "@/hooks/locks/useBiometricsProblem"
 import { showError } from "@/hooks/notices"
@@ -14,6 +11,7 @@ import { useSingleRun } from "@/hooks/useSingleRun"
 import { passesBiometrics } from "@/lib/locks/biometrics"
 import { pinLockOf, setLockSwitches } from "@/lib/locks/pin"
 
+import { LinkRow } from "./LinkRow"
 import { SettingsCard } from "./SettingsCard"
 
 export function LockCard(): ReactElement {
@@ -23,7 +21,6 @@ export function LockCard(): ReactElement {
   const settings = useRecords(records => records.settings)
   const problem = useBiometricsProblem()
   const hasPin = pinLockOf(settings) !== null
-  const chevron = <Icon icon={ChevronRight} color="muted-foreground" />
 
   const switchAppLock = useSingleRun(async (appLock: boolean) => {
     if (await pin.askOrChoose(`Turn app lock ${appLock ? "on" : "off"}`))
@@ -53,8 +50,8 @@ export function LockCard(): ReactElement {
         disabled={problem !== null && !settings.biometric}
         onChange={switchBiometrics}
       />
-      <Row title={hasPin ? "Change PIN" : "Set a PIN"} trailing={chevron} onPress={changePin} />
-      {hasPin && <Row title="Reset a forgotten PIN" trailing={chevron} onPress={resetPin} />}
+      <LinkRow title={hasPin ? "Change PIN" : "Set a PIN"} onPress={changePin} />
+      {hasPin && <LinkRow title="Reset a forgotten PIN" onPress={resetPin} />}
     </SettingsCard>
   )
 }

@@ -18,12 +18,18 @@ export interface TextQuestion {
 }
 
 /** Asks for one line of text, and says whether it was accepted. */
-export async function askForText(question: TextQuestion & SheetHeading): Promise<boolean> {
-  const isAccepted = await openSheet<boolean>(close => (
-    <SheetBody {...question} onClose={close}>
-      <TextAnswer {...question} onAccepted={() => close(true)} />
-    </SheetBody>
-  ))
+export async function askForText({
+  holdsSecret,
+  ...question
+}: TextQuestion & SheetHeading & { holdsSecret?: boolean }): Promise<boolean> {
+  const isAccepted = await openSheet<boolean>(
+    close => (
+      <SheetBody {...question} onClose={close}>
+        <TextAnswer {...question} onAccepted={() => close(true)} />
+      </SheetBody>
+    ),
+    { holdsSecret }
+  )
   return isAccepted ?? false
 }
 

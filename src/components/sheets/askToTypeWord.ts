@@ -6,6 +6,7 @@ import type { SheetHeading } from "./SheetBody"
 interface Question extends SheetHeading {
   word: string
   confirmLabel: string
+  holdsSecret?: boolean
   /** Runs once the word is typed. If it throws, the sheet stays open with the reason. */
   run?(): Promise<unknown>
 }

@@ -10,6 +10,8 @@ interface Props {
   children: ReactNode
   /** Leaves the broken screen. Without it, the screen is offered again. */
   onBack?: () => void
+  /** For a part that the screen can do without: it just disappears. */
+  isSilent?: boolean
 }
 
 export function CrashBoundary(props: Props): ReactElement {
@@ -37,8 +39,9 @@ class Catcher extends Component<
   }
 
   render(): ReactNode {
-    const { children, onBack } = this.props
+    const { children, onBack, isSilent } = this.props
     if (!this.state.hasCrashed) return children
+    if (isSilent) return null
     return (
       <View className="grow justify-center bg-background">
         <EmptyState

@@ -7,6 +7,7 @@ import { Fragment, useEffect, type ReactElement, type ReactNode } from "react"
 
 import { useRecordStore, useStoreState } from "@/hooks/useRecords"
 import { useServices } from "@/hooks/useServices"
+import { followOptOut } from "@/lib/telemetry/log"
 
 import { Overlays } from "./Overlays"
 import { UnreadableData } from "./UnreadableData"
@@ -20,7 +21,7 @@ const fonts = {
 
 /** Keeps the splash up until fonts and records are read. Its children start afresh after a restore. */
 export function Startup({ children }: { children: ReactNode }): ReactElement | null {
-  const { system } = useServices()
+  const { system, usageLog } = useServices()
   const store = useRecordStore()
   const isOpen = useStoreState(state => state.records !== null)
   const problem = useStoreState(state => state.problem)
@@ -28,6 +29,7 @@ export function Startup({ children }: { children: ReactNode }): ReactElement | n
   const [hasFonts, fontError] = useFonts(fonts)
   const isReady = (hasFonts || fontError !== null) && (isOpen || problem !== null)
 
+  useEffect(() => followOptOut(store, usageLog), [store, usageLog])
   useEffect(() => void store.open(), [store])
   useEffect(() => {
     if (isReady) system.hideSplash()

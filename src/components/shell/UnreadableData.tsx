@@ -2,6 +2,9 @@ import DatabaseZap from "lucide-react-native/icons/database-zap"
 import type { ReactElement } from "react"
 import { ScrollView } from "react-native"
 
+import { useRestore } from "@/components/backup/useRestore"
+import { useErase } from "@/components/locks/useErase"
+import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { RaisedButton } from "@/components/ui/RaisedButton"
 import { showError } from "@/hooks/notices"
@@ -16,6 +19,8 @@ const EXPLANATIONS: Record<OpenProblem, string> = {
 
 export function UnreadableData({ problem }: { problem: OpenProblem }): ReactElement {
   const store = useRecordStore()
+  const restore = useRestore()
+  const erase = useErase()
 
   async function retry(): Promise<void> {
     await store.open()
@@ -31,6 +36,13 @@ export function UnreadableData({ problem }: { problem: OpenProblem }): ReactElem
         message={`${EXPLANATIONS[problem]} Nothing has been changed or deleted.`}
       >
         <RaisedButton label="Retry" onPress={retry} />
+        {/* Data of a newer format is sound, and is never written over. */}
+        {problem !== "newerFormat" && (
+          <>
+            <Button label="Restore a backup" onPress={restore} />
+            <Button variant="danger" label="Erase everything" onPress={erase} />
+          </>
+        )}
       </EmptyState>
     </ScrollView>
   )

@@ -3,6 +3,7 @@ import { useCallback, useContext, type ReactElement, type ReactNode } from "reac
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { AdSpace } from "@/components/shell/AdSpace"
 import { useSheets } from "@/hooks/sheets"
 import { HueContext } from "@/hooks/useColors"
 import { InTabsContext } from "@/hooks/useDrawer"
@@ -43,6 +44,7 @@ export function Screen({ title, actions, hue, mainAction, children }: ScreenProp
             {children}
             {mainAction && <RaisedButton {...mainAction} className="absolute bottom-4 right-4" />}
           </View>
+          <AdSpace />
         </View>
       </View>
     </HueContext>

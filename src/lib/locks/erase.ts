@@ -6,12 +6,17 @@ import { fold } from "@/lib/search/fold"
 import type { Services } from "@/lib/services"
 import { sweepOrphans } from "@/lib/vault/folder"
 
+export const ERASE_WARNING =
+  "Every note, task, reminder, document, money record and setting goes for good. If you have a backup file, you can restore it afterwards."
+
 /** Back to a fresh install. Records go first: without their keys, any file left is unreadable. */
 export async function eraseEverything(
   store: RecordStore,
   { files, system }: Pick<Services, "files" | "system">
 ): Promise<void> {
-  await store.replaceAll(startingRecords(system.regionCode()))
+  // An opt-out is no data of the owner's, and only they take it back.
+  const analyticsEnabled = store.state.getState().records?.settings.analyticsEnabled
+  await store.replaceAll(startingRecords(system.regionCode(), { analyticsEnabled }))
   await Promise.allSettled([sweepOrphans(store, files), removePlainCopies(files)])
 }
 

@@ -13,3 +13,9 @@ export const collectionLabels: Record<CollectionName, string> = {
   transactions: "Transactions",
   budgets: "Budgets",
 }
+
+/** "notes, tasks and documents" */
+export function listCollections(names: readonly CollectionName[]): string {
+  const list = names.map(name => collectionLabels[name].toLowerCase()).join(", ")
+  return list.replace(/, ([^,]+)$/, " and $1")
+}

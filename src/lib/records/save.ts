@@ -19,7 +19,7 @@ export async function saveRecords(
   storage: KeyValueStorage,
   layout: Layout,
   { records, writes }: Applied,
-  settingsChanged: boolean
+  writesHead: boolean
 ): Promise<Layout> {
   const isStaged = writes.length > PAGES_PER_WRITE
   const keys = mapCollections(name => [...layout.keys[name]])
@@ -35,7 +35,7 @@ export async function saveRecords(
     return [key, text]
   })
   const next = { keys, damaged: layout.damaged }
-  const head = settingsChanged || newKeys.length > 0 ? headEntries(next, records.settings) : []
+  const head = writesHead || newKeys.length > 0 ? headEntries(next, records.settings) : []
 
   const transactions = isStaged
     ? [...inBatches(entries, PAGES_PER_WRITE), head]
@@ -44,13 +44,20 @@ export async function saveRecords(
     try {
       await storage.setMany(Object.fromEntries(transaction))
     } catch (error) {
-      // A failed head write may still have landed, so its pages wait for the sweep at launch.
+      // A failed head write may still have landed. Unless storage says so, its pages wait for
+      // the sweep at launch.
       if (isStaged && transaction !== head) await discardKeys(storage, newKeys)
+      else if (newKeys.length > 0 && (await isStored(storage, head[0]))) break
       throw error
     }
   }
   await discardKeys(storage, retiredKeys)
   return next
+}
+
+async function isStored(storage: KeyValueStorage, [key, text]: Entry): Promise<boolean> {
+  const stored = await storage.getMany([key]).catch(() => null)
+  return stored?.[key] === text
 }
 
 /** Removes keys that no head lists. Whatever a failure leaves is swept at the next launch. */

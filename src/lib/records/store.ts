@@ -4,7 +4,16 @@ import { UserFacingError } from "@/lib/errors"
 import { createQueue } from "@/lib/scheduling"
 import type { Services } from "@/lib/services"
 
-import { applyChanges, invert, put, type Action, type AsyncAction, type Change } from "./changes"
+import {
+  applyChanges,
+  invert,
+  patchSettings,
+  put,
+  type Action,
+  type Applied,
+  type AsyncAction,
+  type Change,
+} from "./changes"
 import {
   collectionNames,
   mapCollections,
@@ -30,6 +39,8 @@ export interface StoreState {
   isFreshInstall: boolean
   /** Goes up when everything is replaced; whatever was held from before must be dropped. */
   generation: number
+  /** Goes up with each of the owner's changes to a record, and when everything is replaced. */
+  revision: number
 }
 
 export interface CommitOptions {
@@ -67,15 +78,25 @@ export function createRecordStore({
     undo: null,
     isFreshInstall: false,
     generation: 0,
+    revision: 0,
   }))
   const enqueue = createQueue()
   let layout = emptyLayout
   let replacements = 0
+  // A head whose write failed may have landed all the same, so the next save writes it again.
+  let isHeadInDoubt = false
 
   function records(): Records {
     const current = state.getState().records
     if (!current) throw new Error("The records are not open")
     return current
+  }
+
+  async function save(from: Layout, applied: Applied, settingsChanged: boolean): Promise<void> {
+    const writesHead = settingsChanged || isHeadInDoubt
+    isHeadInDoubt = true
+    layout = await saveRecords(storage, from, applied, writesHead)
+    isHeadInDoubt = false
   }
 
   async function writeAll(lists: RecordLists): Promise<Partial<StoreState>> {
@@ -84,7 +105,7 @@ export function createRecordStore({
       empty,
       collectionNames.flatMap(name => lists[name].map(record => put(name, record)))
     )
-    layout = await saveRecords(storage, emptyLayout, applied, true)
+    await save(emptyLayout, applied, true)
     return { records: applied.records, problem: null, damaged: [], undo: null }
   }
 
@@ -92,7 +113,9 @@ export function createRecordStore({
     const loaded = await loadRecords(storage)
     if (loaded.outcome === "refused") return { records: null, problem: loaded.problem }
     if (loaded.outcome === "fresh") {
-      return { ...(await writeAll(startingRecords(system.regionCode()))), isFreshInstall: true }
+      const changedSince = clock.now().toISOString()
+      const starting = startingRecords(system.regionCode(), { changedSince })
+      return { ...(await writeAll(starting)), isFreshInstall: true }
     }
     layout = loaded.layout
     const damaged = collectionNames.filter(name => layout.damaged[name].length > 0)
@@ -105,19 +128,20 @@ export function createRecordStore({
       throw new UserFacingError("Your data is being replaced. Try again in a moment.")
     await enqueue(async () => {
       const before = records()
-      const changes = withLinkedChanges(before, await action(before, clock.now()))
+      const now = clock.now()
+      const changes = withLinkedChanges(before, await action(before, now))
       if (changes.length === 0) return
       const undo = options.undo ? { label: options.undo, changes: invert(before, changes) } : null
-      const applied = applyChanges(before, changes)
-      layout = await saveRecords(
-        storage,
-        layout,
-        applied,
-        applied.records.settings !== before.settings
-      )
-      state.setState(
-        options.upkeep ? { records: applied.records } : { records: applied.records, undo }
-      )
+      const isEdit = !options.upkeep && changes.some(change => change.collection !== "settings")
+      const isFirstSinceBackup = isEdit && !before.settings.changedSince
+      const stamp = isFirstSinceBackup ? [patchSettings({ changedSince: now.toISOString() })] : []
+      const applied = applyChanges(before, changes.concat(stamp))
+      await save(layout, applied, applied.records.settings !== before.settings)
+      state.setState(current => ({
+        records: applied.records,
+        undo: options.upkeep ? current.undo : undo,
+        revision: current.revision + (isEdit ? 1 : 0),
+      }))
     })
   }
 
@@ -151,7 +175,11 @@ export function createRecordStore({
         } finally {
           replacements--
         }
-        state.setState(({ generation }) => ({ ...replaced, generation: generation + 1 }))
+        state.setState(({ generation, revision }) => ({
+          ...replaced,
+          generation: generation + 1,
+          revision: revision + 1,
+        }))
       })
     },
   }

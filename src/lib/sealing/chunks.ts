@@ -2,6 +2,7 @@ import { utf8fromString } from "@exodus/bytes/utf8.js"
 
 import { UserFacingError } from "@/lib/errors"
 import { MEGABYTE } from "@/lib/files/size"
+import { inChunks, type ByteSource } from "@/lib/files/sources"
 import type { WriteBytes } from "@/lib/files/streams"
 import type { Cryptography } from "@/lib/services/crypto"
 
@@ -10,8 +11,7 @@ import type { Key } from "./keys"
 const CHUNK_BYTES = MEGABYTE
 const NONCE_AND_TAG_BYTES = 28
 
-/** Feeds bytes to `write` in pieces of any size, awaiting each. */
-export type ByteSource = (write: WriteBytes) => Promise<void>
+export type { ByteSource }
 
 /** Sealed bytes were changed, cut or reordered, or belong to another key. */
 export class BrokenSeal extends UserFacingError {
@@ -51,29 +51,13 @@ export function unsealStream(
   })
 }
 
-/** A full chunk waits for the next byte, since only that shows it isn't the last. */
-async function forEachChunk(
+function forEachChunk(
   source: ByteSource,
   size: number,
   take: (chunk: Uint8Array, place: Uint8Array) => Promise<void>
 ): Promise<void> {
-  const chunk = new Uint8Array(size)
-  let filled = 0
   let position = 0
-  const nextPlace = (ending: "more" | "last"): Uint8Array =>
-    utf8fromString(`pocketfold/chunk/${position++}/${ending}`)
-
-  await source(async bytes => {
-    for (let offset = 0; offset < bytes.length;) {
-      if (filled === size) {
-        await take(chunk, nextPlace("more"))
-        filled = 0
-      }
-      const part = bytes.subarray(offset, offset + size - filled)
-      chunk.set(part, filled)
-      filled += part.length
-      offset += part.length
-    }
-  })
-  await take(chunk.slice(0, filled), nextPlace("last"))
+  return inChunks(source, size, (chunk, isLast) =>
+    take(chunk, utf8fromString(`pocketfold/chunk/${position++}/${isLast ? "last" : "more"}`))
+  )
 }

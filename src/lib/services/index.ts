@@ -1,3 +1,5 @@
+import type { AdSlot } from "./ads"
+import type { Codec } from "./codec"
 import type { Cryptography } from "./crypto"
 import type { DatePicker } from "./datePicker"
 import type { FilePicker, Files, Photos } from "./files"
@@ -6,12 +8,14 @@ import type { ReminderServices } from "./reminders"
 import type { Printer, Sharing, Viewer } from "./sharing"
 import type { KeyValueStorage } from "./storage"
 import type { BackButton, Clock, Foreground, Haptics, System } from "./system"
-import type { Telemetry } from "./telemetry"
+import type { Telemetry, UsageLog } from "./telemetry"
 
 /** Everything that differs between a phone, a browser and a test. An entry point hands it in. */
 export interface Services extends LockServices, ReminderServices {
+  AdSlot: AdSlot
   backButton: BackButton
   clock: Clock
+  codec: Codec
   cryptography: Cryptography
   DatePicker: DatePicker
   filePicker: FilePicker
@@ -24,5 +28,6 @@ export interface Services extends LockServices, ReminderServices {
   storage: KeyValueStorage
   system: System
   telemetry: Telemetry
+  usageLog: UsageLog
   viewer: Viewer
 }

@@ -26,6 +26,7 @@ export interface Haptics {
 }
 
 export interface System {
+  appVersion: string
   /** The ISO 3166 code of the phone's region, if it has one. */
   regionCode(): string | null
   hideSplash(): void

@@ -1,7 +1,7 @@
 import { z } from "zod"
 
 import { calculatorSettings } from "./calculatorSettings"
-import { decimalsField } from "./fields"
+import { decimalsField, instantField } from "./fields"
 import { costField, hashField, keyField, saltField } from "./secrets"
 
 /** The defaults are those of a fresh install. */
@@ -20,6 +20,13 @@ export const settingsSchema = z.object({
     .nullable()
     .default(null),
   vaultSort: z.enum(["newest", "name", "largest"]).default("newest"),
+  analyticsEnabled: z.boolean().default(true),
+  /** When the last backup that left the app was made. */
+  lastBackupAt: instantField.nullable().default(null),
+  /** Since when there have been records that no backup holds. */
+  changedSince: instantField.nullable().default(null),
+  /** When the owner last dismissed the prompt to back up. */
+  backupPutOffAt: instantField.nullable().default(null),
   ...calculatorSettings,
 })
 

@@ -1,0 +1,91 @@
+import { pullFrom, type ByteSource } from "@/lib/files/sources"
+import type { ReportProgress } from "@/lib/progress"
+import { collectionNames, type CollectionName, type RecordLists } from "@/lib/records/collections"
+import { listCollections } from "@/lib/records/labels"
+import { recordSchemas } from "@/lib/records/schemas"
+import { instantField } from "@/lib/records/schemas/fields"
+import { settingsSchema } from "@/lib/records/schemas/settings"
+import type { Identified } from "@/lib/records/table"
+import { BrokenSeal, unsealStream } from "@/lib/sealing/chunks"
+import type { Key } from "@/lib/sealing/keys"
+import type { Staging } from "@/lib/vault/folder"
+
+import { checked, readEnvelope, withJsonFile } from "./envelope"
+import { gapsSchema, type BackupServices, type Contents, type Gaps } from "./format"
+import { JsonReader } from "./json/reader"
+import { mend } from "./mend"
+import { readDocument, receiveFile, type Reading, type ReceivedFile } from "./readDocuments"
+import { Refusal } from "./refusal"
+
+/** Reads and checks a whole backup. It throws a `Refusal` for any fault in the file. */
+export async function readBackup(
+  services: BackupServices,
+  { path, key, staging }: { path: string; key: Key | null; staging: Staging | null },
+  report: ReportProgress
+): Promise<Contents> {
+  const contents = await withJsonFile(services, path, (json, shareRead) => {
+    const reading = { services, staging, pause: () => report(shareRead()) }
+    return key ? readSealed(json, reading, key) : readPlain(json, reading, [])
+  })
+  const { faulty } = mend(contents.lists)
+  if (faulty.length > 0) throw new Refusal("damaged", listCollections(faulty))
+  return contents
+}
+
+async function readSealed(json: JsonReader, reading: Reading, key: Key): Promise<Contents> {
+  const { codec, cryptography } = reading.services
+  const pieces: ByteSource = write => json.items(async () => write(await json.piece()))
+  const unsealed: ByteSource = write =>
+    unsealStream(cryptography, key, pieces, write).catch(error => {
+      throw error instanceof BrokenSeal ? new Refusal("damaged") : error
+    })
+
+  const files: ReceivedFile[] = []
+  let contents: Contents | undefined
+  await readEnvelope(json, async name => {
+    if (name === "files")
+      await json.items(async () => void files.push(await receiveFile(json, reading, null)))
+    else if (name === "records")
+      contents = await readPlain(new JsonReader(pullFrom(unsealed), codec), reading, files)
+    else await json.value()
+  })
+  if (contents?.lists.vaultDocs.length !== files.length) throw new Refusal("damaged")
+  return contents
+}
+
+async function readPlain(
+  json: JsonReader,
+  reading: Reading,
+  files: readonly ReceivedFile[]
+): Promise<Contents> {
+  async function readList(name: CollectionName): Promise<Identified[]> {
+    const list: Identified[] = []
+    if (name === "vaultDocs") {
+      await json.items(
+        async () => void list.push(await readDocument(json, reading, files.at(list.length)))
+      )
+      return list
+    }
+    const part = listCollections([name])
+    await json.batches(values => {
+      for (const value of values) list.push(checked<Identified>(recordSchemas[name], value, part))
+      return reading.pause()
+    })
+    return list
+  }
+
+  const lists: Partial<Record<keyof RecordLists, unknown>> = {}
+  let createdAt = ""
+  let gaps: Gaps = { collections: [], documents: [] }
+  await readEnvelope(json, async name => {
+    if (name === "keyCheck" || name === "files" || name === "records") throw new Refusal("damaged")
+    if (name === "createdAt") createdAt = checked(instantField, await json.value())
+    else if (name === "gaps") gaps = checked(gapsSchema, await json.value())
+    else if (name === "settings") lists.settings = checked(settingsSchema, await json.value(), name)
+    else lists[name] = await readList(name)
+  })
+  const absent = collectionNames.filter(name => !lists[name])
+  if (absent.length > 0) throw new Refusal("damaged", listCollections(absent))
+  if (!lists.settings) throw new Refusal("damaged", "settings")
+  return { createdAt, gaps, lists: lists as RecordLists }
+}
