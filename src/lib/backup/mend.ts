@@ -8,7 +8,7 @@ import {
   type RecordLists,
   type RecordOf,
 } from "@/lib/records/collections"
-import { links, type Link } from "@/lib/records/links"
+import { links, targetOf, type Link } from "@/lib/records/links"
 import type { Settings } from "@/lib/records/schemas/settings"
 import type { Identified } from "@/lib/records/table"
 import { isProtected, passwordLockOf } from "@/lib/vault/password"
@@ -22,6 +22,11 @@ const RULES: { [Name in CollectionName]?: Rule<RecordOf<Name>> } = {
   vaultDocs: doc => !isProtected(doc) || passwordLockOf(doc) !== null,
   transactions: ({ type, accountId, toAccountId }) =>
     type !== "transfer" || (toAccountId !== null && toAccountId !== accountId),
+}
+
+export function withTarget(holder: Holder, link: Link, id: string | null): Holder {
+  const [field, inner] = link.field.split(".")
+  return { ...holder, [field]: inner ? { ...(holder[field] as object), [inner]: id } : id }
 }
 
 export interface Mended {
@@ -67,19 +72,21 @@ export function mend(given: RecordLists): Mended {
   }
 
   function mendField(targets: Link[]): void {
-    const [{ from, field, to, onDelete }] = targets
-    const known = targets.map(link => ids[link.to])
-    const dangles = ({ [field]: id }: Holder): boolean =>
-      typeof id === "string" && !known[0].has(id) && !known.some(set => set.has(id))
+    const [link] = targets
+    const { from, to, onDelete } = link
+    function dangles(holder: Holder): boolean {
+      const id = targetOf(holder, link)
+      return id !== null && !ids[to].has(id) && !targets.some(other => ids[other.to].has(id))
+    }
     if (!lists[from].some(dangles)) return
 
     faulty.add(from)
     if (targets.length === 1) incomplete.add(to)
     lists[from] = lists[from].flatMap(holder => {
       if (!dangles(holder)) return [holder]
-      if (targets.some(link => link.onDelete === "clear")) return [{ ...holder, [field]: null }]
+      if (targets.some(other => other.onDelete === "clear")) return [withTarget(holder, link, null)]
       if (to === "accounts" && onDelete === "refuse") {
-        recoverAccount(String(holder[field]))
+        recoverAccount(String(targetOf(holder, link)))
         return [holder]
       }
       ids[from].delete(holder.id)

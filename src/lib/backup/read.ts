@@ -35,10 +35,7 @@ export async function readBackup(
 async function readSealed(json: JsonReader, reading: Reading, key: Key): Promise<Contents> {
   const { codec, cryptography } = reading.services
   const pieces: ByteSource = write => json.items(async () => write(await json.piece()))
-  const unsealed: ByteSource = write =>
-    unsealStream(cryptography, key, pieces, write).catch(error => {
-      throw error instanceof BrokenSeal ? new Refusal("damaged") : error
-    })
+  const unsealed: ByteSource = write => unsealStream(cryptography, key, pieces, write)
 
   const files: ReceivedFile[] = []
   let contents: Contents | undefined
@@ -48,6 +45,8 @@ async function readSealed(json: JsonReader, reading: Reading, key: Key): Promise
     else if (name === "records")
       contents = await readPlain(new JsonReader(pullFrom(unsealed), codec), reading, files)
     else await json.value()
+  }).catch(error => {
+    throw error instanceof BrokenSeal ? new Refusal("damaged") : error
   })
   if (contents?.lists.vaultDocs.length !== files.length) throw new Refusal("damaged")
   return contents
