@@ -21,7 +21,7 @@ export function AdSlot({ onLoad, onFail }: AdSlotProps): ReactElement | null {
   }, [onLoad, onFail])
   if (behaviour() === "none") return null
   return (
-    <View className="h-[50px] items-center justify-center bg-muted">
+    <View className="items-center justify-center bg-muted" style={{ height: 50 }}>
       <Text variant="caption">Test banner</Text>
     </View>
   )
