@@ -4,13 +4,20 @@ import { newPinLock, setPin } from "@/lib/locks/pin"
 import { newNote } from "@/lib/notes/actions"
 import { sealBody } from "@/lib/notes/locking"
 import { put } from "@/lib/records/changes"
+import type { Folder } from "@/lib/records/schemas/note"
 import { newKey } from "@/lib/sealing/keys"
 
 import type { AddSample } from "."
 import { TEST_PIN } from "../secrets"
 import { QUICK_COST, withQuickStretch } from "./quickStretch"
 
-const NOTES: [hoursAgo: number, title: string, body: string][] = [
+const FOLDERS: Folder[] = [
+  { id: "sample-flat", name: "The flat", hue: "teal" },
+  { id: "sample-recipes", name: "Recipes", hue: "amber" },
+  { id: "sample-work", name: "Work", hue: "violet" },
+]
+
+const NOTES: [hoursAgo: number, title: string, body: string, folderId?: string][] = [
   [
     70,
     "Weekend in the hills",
@@ -20,30 +27,37 @@ const NOTES: [hoursAgo: number, title: string, body: string][] = [
     1,
     "Lemon rice",
     "Fry mustard seeds, peanuts and curry leaves. Add turmeric and cold rice, then the juice of one lemon off the heat.",
+    "sample-recipes",
   ],
   [
     20,
     "Team catch-up",
-    "The launch moves to the 24th. Draft the release notes and check the pricing page.",
+    "## Decided\nThe launch moves to the **24th**.\n\n## Next\n- Draft the release notes\n- Check the *pricing* page\n\n> Ship less, and ship it finished.",
+    "sample-work",
   ],
-  [50, "Flat measurements", "Living room window 142 × 160 cm\nAlcove 88 cm wide, 35 cm deep"],
+  [
+    50,
+    "Flat measurements",
+    "Living room window 142 × 160 cm\nAlcove 88 cm wide, 35 cm deep",
+    "sample-flat",
+  ],
+  [
+    5,
+    "Market list",
+    "- [x] Tomatoes\n- [ ] Coriander\n- [ ] Two limes\n- [x] Rye bread\n- [ ] Olive oil",
+  ],
   [200, "Gift ideas", "A pour-over kettle, wool socks, tickets for the spring concert."],
   [900, "", "Bike lock is at the north entrance, second rack"],
 ]
 
 export const addSampleNotes: AddSample = store =>
-  store.commit((_, now) =>
-    NOTES.map(([hoursAgo, title, body], index) =>
-      put(
-        "notes",
-        newNote(dayjs(now).subtract(hoursAgo, "hour").toDate(), {
-          title,
-          body,
-          pinned: index === 0,
-        })
-      )
-    )
-  )
+  store.commit((_, now) => [
+    ...FOLDERS.map(folder => put("folders", folder)),
+    ...NOTES.map(([hoursAgo, title, body, folderId = null], index) => {
+      const written = dayjs(now).subtract(hoursAgo, "hour").toDate()
+      return put("notes", newNote(written, { title, body, folderId, pinned: index === 0 }))
+    }),
+  ])
 
 export const addSampleLockedNote: AddSample = (store, { cryptography }) =>
   store.commit(async (records, now) => {

@@ -96,3 +96,24 @@ test("sharing and deleting take the PIN, and a reset deletes only locked notes",
   await expect(app.text("New PIN set")).toBeVisible()
   expect(await app.stored("notes")).toEqual(unlocked)
 })
+
+test("a locked note offers no task, and a minute away closes its line and undo", async ({
+  app,
+  page,
+}) => {
+  await app.loadSample()
+  await app.openFromMenu("Notes")
+  await app.tap(/^Door codes/)
+  await app.enterPin()
+  await app.field("Note").fill(MARKER)
+  await expect(app.button("Make this line a task")).toHaveCount(0)
+  await app.tap("Read")
+  await app.tap(MARKER)
+  await expect(app.button("Edit this line")).toBeVisible()
+  await expect(app.button("Tomorrow")).toHaveCount(0)
+  await app.run("leaveFor", 61_000)
+  await expect(app.heading("This note is locked")).toBeVisible()
+  expect(leakedWords(await page.content(), [MARKER])).toEqual([])
+  await app.enterPin()
+  await expect(app.button("Undo edit")).toBeDisabled()
+})

@@ -13,6 +13,7 @@ import { Text } from "@/components/ui/Text"
 import { useDrawer } from "@/hooks/useDrawer"
 import { newId } from "@/lib/ids"
 
+import { DrawerFolders } from "./DrawerFolders"
 import { DrawerRow } from "./DrawerRow"
 
 export function DrawerPanel({ routeName }: { routeName: string }): ReactElement {
@@ -50,6 +51,7 @@ export function DrawerPanel({ routeName }: { routeName: string }): ReactElement 
             onPress={() => openModule(name)}
           />
         ))}
+        <DrawerFolders />
       </ScrollView>
       <View className="flex-row gap-2 p-3">
         <Button

@@ -1,3 +1,4 @@
+import FolderInput from "lucide-react-native/icons/folder-input"
 import Lock from "lucide-react-native/icons/lock"
 import LockOpen from "lucide-react-native/icons/lock-open"
 import Pin from "lucide-react-native/icons/pin"
@@ -5,6 +6,7 @@ import PinOff from "lucide-react-native/icons/pin-off"
 import Share2 from "lucide-react-native/icons/share-2"
 import Trash from "lucide-react-native/icons/trash"
 
+import { useFolderActions } from "@/components/folders/useFolderActions"
 import { usePin } from "@/components/locks/usePin"
 import { askToConfirm } from "@/components/sheets/askToConfirm"
 import { showMenu, type MenuItem } from "@/components/sheets/showMenu"
@@ -24,6 +26,7 @@ import type { Key } from "@/lib/sealing/keys"
 /** The editor that a menu was opened from. */
 interface Editor {
   draft: NoteDraft
+  attachItem: MenuItem
   leave(): void
 }
 
@@ -37,6 +40,7 @@ export interface NoteActions {
 export function useNoteActions(): NoteActions {
   const { cryptography, sharing } = useServices()
   const pin = usePin()
+  const { chooseAndMove } = useFolderActions()
   const commit = useCommit()
   const attempt = useAttempt()
   const format = useDateFormat()
@@ -102,6 +106,8 @@ export function useNoteActions(): NoteActions {
       ],
       items: [
         pinItem(note),
+        editor?.attachItem ?? false,
+        { label: "Move to a folder", icon: FolderInput, onPress: () => chooseAndMove(note) },
         lockItem(note, editor),
         shareItem(note, editor),
         deleteItem(note, editor),

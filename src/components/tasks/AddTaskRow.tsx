@@ -1,14 +1,9 @@
-import ArrowUp from "lucide-react-native/icons/arrow-up"
-import Plus from "lucide-react-native/icons/plus"
-import X from "lucide-react-native/icons/x"
 import { useRef, useState, type ReactElement } from "react"
 import { View, type TextInput } from "react-native"
 
+import { AddRow } from "@/components/form/AddRow"
 import { FieldError } from "@/components/form/Field"
-import { Input } from "@/components/form/Input"
 import { Chip, ChipRow } from "@/components/ui/Chip"
-import { Icon } from "@/components/ui/Icon"
-import { IconButton } from "@/components/ui/IconButton"
 import { useCommit } from "@/hooks/useCommit"
 import { useCurrentDay } from "@/hooks/useNow"
 import { comingDays } from "@/lib/dates/days"
@@ -25,7 +20,6 @@ export function AddTaskRow(): ReactElement {
   const [text, setText] = useState("")
   const [dayLabel, setDayLabel] = useState<string>()
   const [error, setError] = useState<string>()
-  const isBlank = text.trim() === ""
 
   function close(): void {
     input.current?.blur()
@@ -47,29 +41,19 @@ export function AddTaskRow(): ReactElement {
 
   return (
     <View className="mx-4">
-      <View className="flex-row items-center gap-2 rounded-[14px] bg-muted pl-3">
-        <Icon icon={Plus} color="blue-ink" />
-        <Input
-          ref={input}
-          aria-label="Add a task"
-          placeholder="Add a task"
-          value={text}
-          enterKeyHint="done"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          className="min-h-11 flex-1"
-          onFocus={() => setIsOpen(true)}
-          onSubmitEditing={isBlank ? close : add}
-          onChangeText={typed => {
-            setText(typed)
-            setError(undefined)
-          }}
-        />
-        {!isBlank && <IconButton icon={ArrowUp} label="Add" color="blue-ink" onPress={add} />}
-        {isBlank && isOpen && (
-          <IconButton icon={X} label="Stop adding" color="muted-foreground" onPress={close} />
-        )}
-      </View>
+      <AddRow
+        ref={input}
+        label="Add a task"
+        value={text}
+        isOpen={isOpen}
+        onFocus={() => setIsOpen(true)}
+        onAdd={add}
+        onClose={close}
+        onChangeText={typed => {
+          setText(typed)
+          setError(undefined)
+        }}
+      />
       {isOpen && (
         <View className="pt-1">
           <FieldError message={error} />

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native"
 import type { ReactElement } from "react"
 import { Pressable } from "react-native"
 
-import type { ColorToken } from "@/hooks/useColors"
+import { useColors, useHue, type ColorToken } from "@/hooks/useColors"
 
 import { classes } from "./classes"
 import { Icon } from "./Icon"
@@ -12,22 +12,28 @@ interface Props {
   label: string
   color?: ColorToken
   disabled?: boolean
+  /** Makes it a switch, tinted while on. */
+  isOn?: boolean
   onPress(): void
 }
 
-export function IconButton({ icon, label, color, disabled, onPress }: Props): ReactElement {
+export function IconButton({ icon, label, color, disabled, isOn, onPress }: Props): ReactElement {
+  const colors = useColors()
+  const hue = useHue()
   return (
     <Pressable
-      role="button"
+      role={isOn === undefined ? "button" : "switch"}
+      aria-checked={isOn}
       aria-label={label}
       disabled={disabled}
       className={classes(
         "size-11 items-center justify-center rounded-xl active:bg-border",
         disabled && "opacity-35"
       )}
+      style={isOn && { backgroundColor: colors[`${hue}-wash`] }}
       onPress={() => onPress()}
     >
-      <Icon icon={icon} size={22} color={color} />
+      <Icon icon={icon} size={22} color={isOn ? `${hue}-ink` : color} />
     </Pressable>
   )
 }

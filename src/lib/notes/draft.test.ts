@@ -88,3 +88,16 @@ it("doesn't bring a note back, plain or sealed, from a save queued behind a PIN 
   await Promise.all([store.commit(resetPin), draft.flush()])
   expect([stored(), shown()]).toEqual([undefined, null])
 })
+
+it("forgets undo and seals a half-typed item when keys are dropped", async () => {
+  const { locks, key, draft, storedBody } = await lockedNote()
+  await draft.reveal(key)
+  draft.edit({ body: "second thoughts" })
+  draft.typeItem("third")
+  locks.dropKeys()
+  expect(draft.state.getState()).toMatchObject({ text: null, item: "", canUndo: false })
+  await draft.flush()
+  await draft.reveal(key)
+  expect(draft.step("undo")).toBeNull()
+  expect(await storedBody()).toBe("second thoughts\n- [ ] third")
+})

@@ -1,14 +1,18 @@
 import { useIsFocused, type StaticScreenProps } from "@react-navigation/native"
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical"
+import Paperclip from "lucide-react-native/icons/paperclip"
 import { useEffect, useRef, type ReactElement } from "react"
 import type { TextInput } from "react-native"
-import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import { useStore } from "zustand"
 
+import { useAttach } from "@/components/attachments/useAttach"
 import { Input } from "@/components/form/Input"
+import { NoteBody } from "@/components/notes/editor/NoteBody"
 import { NoteGate } from "@/components/notes/NoteGate"
 import { SaveBadge } from "@/components/notes/SaveBadge"
 import { useNoteActions } from "@/components/notes/useNoteActions"
 import { askToConfirm } from "@/components/sheets/askToConfirm"
+import { showMenu } from "@/components/sheets/showMenu"
 import { modules } from "@/components/shell/modules"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
@@ -17,25 +21,28 @@ import { useNoteDraft } from "@/hooks/notes/useNoteDraft"
 import { useCommit } from "@/hooks/useCommit"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { useRecords, useRecordStore } from "@/hooks/useRecords"
-import { discardIfBlank, isBlank } from "@/lib/notes/actions"
+import { discardIfBlank, isBlank, startNote } from "@/lib/notes/actions"
 import { summariseNote } from "@/lib/notes/summary"
 
-/** Edits the note with this id, or starts one under it. */
-export function NoteEditorScreen({
-  route,
-}: StaticScreenProps<{ id: string }>): ReactElement | null {
-  const { id } = route.params
+type Props = StaticScreenProps<{ id: string; folderId?: string; asChecklist?: boolean }>
+
+/** Opens the note with this id, or starts one under it, in a folder or as a checklist if asked. */
+export function NoteEditorScreen({ route }: Props): ReactElement | null {
+  const { id, folderId, asChecklist = false } = route.params
   const store = useRecordStore()
   const commit = useCommit()
   const actions = useNoteActions()
   const note = useRecords(({ notes }) => notes.get(id))
-  const { draft, text, status, edit } = useNoteDraft(id)
-  const body = useRef<TextInput>(null)
+  const attach = useAttach()
+  const draft = useNoteDraft(id, folderId)
+  const { text, status, item, startIn } = useStore(draft.state)
+  const fieldRef = useRef<TextInput>(null)
 
   const leave = useLeaveGuard(
-    status !== "saved" || (note !== undefined && isBlank(note)),
+    status !== "saved" || item !== "" || (note !== undefined && isBlank(note)),
     async () => {
-      if (!(await draft.flush())) {
+      const isItemAdded = draft.addItem()
+      if (!(await draft.flush()) || !isItemAdded) {
         return askToConfirm({
           title: "This note isn’t saved",
           message: "If you leave now, your latest changes are lost.",
@@ -58,8 +65,16 @@ export function NoteEditorScreen({
   }, [isGone, leave])
 
   async function openMenu(): Promise<void> {
-    const saved = (await draft.flush()) && store.records().notes.get(id)
-    if (saved) await actions.openMenu(saved, { draft, leave })
+    draft.addItem()
+    if (!(await draft.flush())) return
+    const saved = store.records().notes.get(id)
+    const attachItem = {
+      label: "Attach",
+      icon: Paperclip,
+      onPress: () => attach(id, startNote(id, startIn)),
+    }
+    if (saved) await actions.openMenu(saved, { draft, attachItem, leave })
+    else await showMenu({ title: "New note", ...modules.Notes, items: [attachItem] })
   }
 
   if (!text)
@@ -76,36 +91,26 @@ export function NoteEditorScreen({
           enterKeyHint="next"
           submitBehavior="submit"
           className="min-h-11 font-semibold text-[20px]"
-          onChangeText={title => edit({ title })}
-          onSubmitEditing={() => body.current?.focus()}
+          onChangeText={title => draft.edit({ title })}
+          onSubmitEditing={() => fieldRef.current?.focus()}
         />
       }
       actions={
         <>
           {(note || status === "failed") && <SaveBadge status={status} />}
-          <IconButton
-            icon={EllipsisVertical}
-            label="Note options"
-            disabled={!note && isBlank(text)}
-            onPress={openMenu}
-          />
+          <IconButton icon={EllipsisVertical} label="Note options" onPress={openMenu} />
         </>
       }
     >
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
-        <Input
-          ref={body}
-          aria-label="Note"
-          placeholder="Start writing"
-          value={text.body}
-          multiline
-          autoFocus={!note}
-          // Keyboards learn the words that they are allowed to correct.
-          autoCorrect={!note?.locked}
-          className="flex-1 px-4 pb-4 pt-2 leading-[24px]"
-          onChangeText={typed => edit({ body: typed })}
-        />
-      </KeyboardAvoidingView>
+      <NoteBody
+        fieldRef={fieldRef}
+        noteId={id}
+        draft={draft}
+        body={text.body}
+        isNew={!note}
+        isLocked={note?.locked ?? false}
+        asChecklist={asChecklist}
+      />
     </Screen>
   )
 }

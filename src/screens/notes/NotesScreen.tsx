@@ -1,60 +1,70 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
+import ListTodo from "lucide-react-native/icons/list-todo"
 import Plus from "lucide-react-native/icons/plus"
-import SearchX from "lucide-react-native/icons/search-x"
 import { useDeferredValue, useEffect, useState, type ReactElement } from "react"
 
+import { useScrollReset } from "@/components/finance/useScrollReset"
+import { FolderFilter } from "@/components/folders/FolderFilter"
 import { SearchBox } from "@/components/form/SearchBox"
+import { NoNotes } from "@/components/notes/NoNotes"
 import { NoteRow } from "@/components/notes/NoteRow"
+import { NotesMenuButton } from "@/components/notes/NotesMenuButton"
 import { useNoteActions } from "@/components/notes/useNoteActions"
 import { modules } from "@/components/shell/modules"
-import { Button } from "@/components/ui/Button"
-import { EmptyState } from "@/components/ui/EmptyState"
+import { IconButton } from "@/components/ui/IconButton"
 import { List } from "@/components/ui/List"
 import { Screen } from "@/components/ui/Screen"
 import { useRecords } from "@/hooks/useRecords"
 import { newId } from "@/lib/ids"
 import { listNotes, noteSearch } from "@/lib/notes/list"
 
-export function NotesScreen(): ReactElement {
+type Props = StaticScreenProps<{ folderId?: string } | undefined>
+
+export function NotesScreen({ route }: Props): ReactElement {
   const navigation = useNavigation()
   const actions = useNoteActions()
   const notes = useRecords(records => records.notes)
+  const folder = useRecords(({ folders }) => folders.get(route.params?.folderId))
+  const folderId = folder?.id
   const [query, setQuery] = useState("")
-  const shown = listNotes(notes, useDeferredValue(query))
-  const add = (): void => navigation.navigate("NoteEditor", { id: newId() })
+  const sought = useDeferredValue(query)
+  const scroll = useScrollReset(`${folderId} ${sought}`)
+
+  const show = (id?: string): void => navigation.navigate("Notes", { folderId: id })
+  const add = (asChecklist?: boolean): void =>
+    navigation.navigate("NoteEditor", { id: newId(), folderId, asChecklist })
 
   useEffect(() => void noteSearch.prepare(notes), [notes])
 
   return (
     <Screen
-      title="Notes"
+      title={folder?.name ?? "Notes"}
       hue={modules.Notes.hue}
+      actions={
+        <>
+          <IconButton icon={ListTodo} label="New checklist" onPress={() => add(true)} />
+          <NotesMenuButton folder={folder} />
+        </>
+      }
       mainAction={{ label: "New note", icon: Plus, onPress: add }}
     >
-      {notes.size === 0 ? (
-        <EmptyState
-          icon={modules.Notes.icon}
-          title="No notes yet"
-          message="Ideas, lists and anything worth keeping. They stay on this phone."
-        >
-          <Button variant="tinted" label="Write your first note" onPress={add} />
-        </EmptyState>
-      ) : (
-        <>
-          <SearchBox label="Search notes" value={query} onChange={setQuery} />
-          <List
-            data={shown}
-            renderItem={({ item }) => <NoteRow note={item} actions={actions} />}
-            ListEmptyComponent={
-              <EmptyState
-                icon={SearchX}
-                title="No notes match"
-                message="Try fewer or different words."
-              />
-            }
-          />
-        </>
+      {(query !== "" || listNotes(notes, "").length > 0) && (
+        <SearchBox label="Search notes" value={query} onChange={setQuery} />
       )}
+      <FolderFilter folderId={folderId} onChange={show} />
+      <List
+        {...scroll}
+        data={listNotes(notes, sought, folderId)}
+        renderItem={({ item }) => <NoteRow note={item} actions={actions} />}
+        ListEmptyComponent={
+          <NoNotes
+            folder={folder}
+            isSearching={sought.trim() !== ""}
+            onWrite={add}
+            onShowAll={show}
+          />
+        }
+      />
     </Screen>
   )
 }
