@@ -4,7 +4,7 @@ import type { Services } from "@/lib/services"
 import { addSampleFinance } from "./finance"
 import { addSampleLockedNote, addSampleNotes } from "./notes"
 import { addSamplePlans } from "./planning"
-import { addSampleDocuments } from "./vault"
+import { addSampleDocuments, addSampleLinks } from "./vault"
 
 /** Adds one module's sample records, dated around today, to a fresh install. */
 export type AddSample = (store: RecordStore, services: Services) => Promise<void>
@@ -16,6 +16,7 @@ export const addSampleData: AddSample = async (store, services) => {
     addSampleFinance,
     addSampleLockedNote,
     addSampleDocuments,
+    addSampleLinks,
   ])
     await add(store, services)
 }

@@ -1,8 +1,11 @@
 import dayjs from "dayjs"
 
-import { put } from "@/lib/records/changes"
+import { editAttachments } from "@/lib/attachments/actions"
+import { addDays, dayOf } from "@/lib/dates/days"
+import { put, type Action } from "@/lib/records/changes"
 import type { VaultDoc } from "@/lib/records/schemas/vaultDoc"
 import { wrapKey } from "@/lib/sealing/keys"
+import { setDocumentExpiry } from "@/lib/vault/actions"
 import { commitWithDocuments } from "@/lib/vault/add"
 import { bareKeyOf, withPassword } from "@/lib/vault/password"
 
@@ -53,3 +56,20 @@ export const addSampleDocuments: AddSample = async (store, services) => {
     return () => docs.map(doc => put("vaultDocs", doc))
   })
 }
+
+/** Gives the documents their expiry dates, and attaches them to the other modules' samples. */
+export const addSampleLinks: AddSample = store =>
+  store.commit((records, now) => {
+    const { notes, transactions, vaultDocs } = records
+    const idOf = (name: string): string => vaultDocs.all().find(doc => doc.name === name)?.id ?? ""
+    const attach = (owner: { id: string } | undefined, name: string): Action[] =>
+      owner ? [editAttachments(owner.id, new Map([[idOf(name), true]]))] : []
+    const measurements = notes.all().find(note => note.title === "Flat measurements")
+    const lastBill = transactions.all().findLast(entry => entry.note === "Electricity")
+    return [
+      setDocumentExpiry(idOf(PROTECTED), addDays(dayOf(now), 400)),
+      setDocumentExpiry(idOf("Bike warranty.txt"), addDays(dayOf(now), 19), null),
+      ...attach(measurements, "Flat floor plan.svg"),
+      ...attach(lastBill, "Electricity bill.pdf"),
+    ].flatMap(action => action(records, now))
+  })

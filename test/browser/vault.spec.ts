@@ -83,6 +83,8 @@ test("sharing, saving and deleting pass the same gate", async ({ app, page }) =>
   await app.tap("Delete")
   await expect(app.text(/^3 documents/)).toBeVisible()
   await app.tap("Undo")
+  // Its expiry reminder is back too, and asks to notify.
+  await app.tap("Allow")
   await app.run("moveClock", 30_000)
   await app.tap(/^My ID/)
   await enterPassword(app)

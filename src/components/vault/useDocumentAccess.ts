@@ -4,6 +4,7 @@ import { useLocks } from "@/hooks/locks/useLocks"
 import { useAttempt } from "@/hooks/useAttempt"
 import { useFileHandover } from "@/hooks/useFileHandover"
 import { useServices } from "@/hooks/useServices"
+import { UserFacingError } from "@/lib/errors"
 import { OUTGOING_FOLDER, VIEWER_FOLDER } from "@/lib/files/outgoing"
 import { MEGABYTE } from "@/lib/files/size"
 import { discardFile } from "@/lib/files/streams"
@@ -37,6 +38,7 @@ export function useDocumentAccess(): DocumentAccess {
     handOver: (copy: NamedFile) => Promise<unknown>
   ): Promise<void> {
     await attempt(async () => {
+      if (doc.trash) throw new UserFacingError("This document is in Trash. Restore it first.")
       const key = await askForDocumentKey(doc, verb)
       if (!key) return
       const { keyDrops } = locks.state.getState()

@@ -1,4 +1,4 @@
-import { daysBetween } from "@/lib/dates/between"
+import { daysBetween } from "@/lib/calculators/calendar"
 import { DAY_MS, dayOf, MINUTE_MS } from "@/lib/dates/days"
 import { remove, update, type Action } from "@/lib/records/changes"
 import type { TrashMark } from "@/lib/records/schemas/trash"
@@ -15,28 +15,32 @@ const LONGEST_PAUSE_DAYS = 3
 /** Days that pass with the phone awake for less than this are someone changing its date. */
 const AWAKE_BETWEEN_COUNTS_MS = 30 * MINUTE_MS
 
-function recount(mark: TrashMark, now: Date, today: string, mayCount: boolean): TrashMark {
-  if (mark.countedOn === today) return mark
-  const gap = daysBetween(mark.countedOn, today)
-  const isLastDay = mark.daysKept >= TRASH_DAYS - 1
-  const doubtful = isLastDay ? 0 : 1
-  const passed = gap < 0 || !mayCount ? 0 : gap <= LONGEST_PAUSE_DAYS ? gap : doubtful
-  // A clock that is put right takes back the days that it added.
-  const atMost = Math.max(0, Math.ceil(daysSinceDeletion(mark, now)))
-  return { ...mark, daysKept: Math.min(mark.daysKept + passed, atMost), countedOn: today }
+function daysToCount({ daysKept }: TrashMark, gap: number): number {
+  if (gap <= LONGEST_PAUSE_DAYS) return Math.max(0, gap)
+  return daysKept + 1 < TRASH_DAYS ? 1 : 0
 }
 
-function daysSinceDeletion({ deletedAt }: TrashMark, now: Date): number {
-  return (now.getTime() - Date.parse(deletedAt)) / DAY_MS
+function recount(mark: TrashMark, today: string, mayCount: boolean): TrashMark {
+  if (mark.countedOn === today) return mark
+  const gap = daysBetween(mark.countedOn, today)
+  const counted = mark.daysKept + (mayCount ? daysToCount(mark, gap) : 0)
+  // A clock that is put right takes back the days that it added.
+  const atMost = gap < 0 ? Math.max(0, daysBetween(dayOf(mark.deletedAt), today)) : counted
+  return { ...mark, daysKept: Math.min(counted, atMost), countedOn: today }
+}
+
+/** On its last day an item waits for the hour at which it was deleted. */
+function isDue({ daysKept, deletedAt }: TrashMark, now: Date): boolean {
+  if (daysKept !== TRASH_DAYS) return daysKept > TRASH_DAYS
+  return now.getTime() - Date.parse(deletedAt) >= TRASH_DAYS * DAY_MS
 }
 
 function ageTrash(mayCount: boolean): Action {
   return (records, now) => {
     const today = dayOf(now)
     return itemsInTrash(records).flatMap(({ collection, id, mark }) => {
-      const trash = recount(mark, now, today, mayCount)
-      if (Math.min(trash.daysKept, daysSinceDeletion(trash, now)) >= TRASH_DAYS)
-        return remove(collection, id)
+      const trash = recount(mark, today, mayCount)
+      if (isDue(trash, now)) return remove(collection, id)
       return trash === mark ? [] : update(records, collection, id, { trash })
     })
   }

@@ -1,6 +1,6 @@
 import dayjs from "dayjs"
 
-import { daysBetween } from "@/lib/dates/between"
+import { daysBetween, describeWait } from "@/lib/calculators/calendar"
 import { dayOf } from "@/lib/dates/days"
 import type { DateFormat } from "@/lib/dates/format"
 import { hasPassed, MORNING, suggestedTime } from "@/lib/reminders/timing"
@@ -47,5 +47,5 @@ export function describeExpiry(expiresOn: string, today: string, format: DateFor
   const days = daysBetween(today, expiresOn)
   if (days < 0) return { text: `Expired ${format.fullDay(expiresOn)}`, urgency: "expired" }
   if (days > SOON_DAYS) return { text: `Expires ${format.fullDay(expiresOn)}`, urgency: "later" }
-  return { text: `Expires ${["today", "tomorrow"].at(days) ?? `in ${days} days`}`, urgency: "soon" }
+  return { text: `Expires ${describeWait(days).toLowerCase()}`, urgency: "soon" }
 }
