@@ -6,7 +6,7 @@ import { AttachSheet, type AttachChoice } from "./AttachSheet"
 
 /** Asks for a document of the vault, or for new ones, which are added to it first. */
 export function useChooseDocuments(): (attachedIds: readonly string[]) => Promise<VaultDoc[]> {
-  const add = useAddDocuments()
+  const add = useAddDocuments({ isQuiet: true })
   return async attachedIds => {
     const choice = await openSheet<AttachChoice>(close => (
       <AttachSheet attachedIds={attachedIds} close={close} />

@@ -29,7 +29,8 @@ export interface AddDocuments {
   fromPhotos(): Promise<VaultDoc[]>
 }
 
-export function useAddDocuments(): AddDocuments {
+/** `isQuiet` is for a caller that shows the new documents where the notice would cover them. */
+export function useAddDocuments({ isQuiet = false }: { isQuiet?: boolean } = {}): AddDocuments {
   const services = useServices()
   const { clock, filePicker, photos, system } = services
   const store = useRecordStore()
@@ -45,7 +46,7 @@ export function useAddDocuments(): AddDocuments {
       )
       arrived.push(...outcome.added)
       if (outcome.refused.length > 0) showRefusals(outcome)
-      else showNotice(`${countOf(arrived.length, "document")} added`)
+      else if (!isQuiet) showNotice(`${countOf(arrived.length, "document")} added`)
     }, "Couldn’t add that. Check that the phone has free space, then try again.")
     return arrived
   }
