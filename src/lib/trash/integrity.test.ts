@@ -7,7 +7,7 @@ import { deleteTransaction } from "@/lib/finance/transactions"
 import { deleteNote, newNote } from "@/lib/notes/actions"
 import { put } from "@/lib/records/changes"
 import { collectionNames, toLists } from "@/lib/records/collections"
-import { links } from "@/lib/records/links"
+import { links, targetOf } from "@/lib/records/links"
 import { recordSchemas } from "@/lib/records/schemas"
 import { deleteReminder } from "@/lib/reminders/actions"
 import { deleteTask, saveTask, setTaskDone } from "@/lib/tasks/actions"
@@ -92,10 +92,10 @@ async function linkedPhone() {
 }
 
 function danglingLinks(records) {
-  return links.flatMap(({ from, field }) => {
-    const targets = links.filter(link => link.from === from && link.field === field)
-    const exists = id => targets.some(({ to }) => records[to].get(id))
-    return records[from].all().filter(holder => holder[field] && !exists(holder[field]))
+  return links.flatMap(link => {
+    const targets = links.filter(({ from, field }) => link.from === from && link.field === field)
+    const dangles = id => id && !targets.some(({ to }) => records[to].get(id))
+    return records[link.from].all().filter(holder => dangles(targetOf(holder, link)))
   })
 }
 

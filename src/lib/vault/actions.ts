@@ -1,5 +1,5 @@
 import { UserFacingError } from "@/lib/errors"
-import { put, remove, update, type Action, type Change } from "@/lib/records/changes"
+import { put, update, type Action, type Change } from "@/lib/records/changes"
 import type { Records } from "@/lib/records/collections"
 import type { VaultDoc } from "@/lib/records/schemas/vaultDoc"
 import { hasPassed } from "@/lib/reminders/timing"
@@ -10,10 +10,11 @@ import { justTrashed } from "@/lib/trash/mark"
 import { usualReminderTime } from "./expiry"
 import {
   addExpiryReminder,
+  dropReminders,
   expiryTitle,
   remindersOf,
+  reminderToHold,
   titleAfterRename,
-  upcomingReminderOf,
 } from "./expiryReminder"
 import { DOCUMENT_NAME_LIMIT } from "./limits"
 import { withoutPassword, withPassword } from "./password"
@@ -54,7 +55,7 @@ export function setDocumentExpiry(
     if (!doc || doc.trash) return []
     return [
       put("vaultDocs", { ...doc, expiresOn }),
-      ...removeReminders(records, id),
+      ...dropReminders(records, id),
       ...remindOfExpiry(records, { ...doc, expiresOn }, now, remindAt),
     ]
   }
@@ -65,11 +66,10 @@ export function deleteDocument(id: string): Action {
   return (records, now) => {
     const doc = records.vaultDocs.get(id)
     if (!doc || doc.trash) return []
-    const held = upcomingReminderOf(records, id)
-    const heldReminder = held && { title: held.title, firstAt: held.firstAt, repeat: held.repeat }
+    const heldReminder = reminderToHold(records, id)
     return [
-      put("vaultDocs", { ...doc, trash: justTrashed(now), ...(held && { heldReminder }) }),
-      ...removeReminders(records, id),
+      put("vaultDocs", { ...doc, trash: justTrashed(now), ...(heldReminder && { heldReminder }) }),
+      ...dropReminders(records, id),
     ]
   }
 }
@@ -88,10 +88,6 @@ export function restoreDocument(id: string): Action {
   }
 }
 
-function removeReminders(records: Records, docId: string): Change[] {
-  return remindersOf(records, docId).map(reminder => remove("reminders", reminder.id))
-}
-
 function remindOfExpiry(
   records: Records,
   { id, name, expiresOn }: VaultDoc,
@@ -101,5 +97,7 @@ function remindOfExpiry(
   if (!expiresOn || chosen === null) return []
   const firstAt = chosen && !hasPassed(chosen, now) ? chosen : usualReminderTime(expiresOn, now)
   const title = expiryTitle(records, name, expiresOn)
-  return firstAt ? [addExpiryReminder(id, { title, firstAt, repeat: "none" }, now)] : []
+  return firstAt
+    ? [addExpiryReminder(id, { title, kind: "personal", firstAt, repeat: "none" }, now)]
+    : []
 }

@@ -3,6 +3,7 @@ import { expect, it } from "vitest"
 import { createDateFormat } from "@/lib/dates/format"
 import { deleteReminder, saveReminder } from "@/lib/reminders/actions"
 
+import { entry } from "../../../test/support/finance"
 import { createTestPhone } from "../../../test/support/locks"
 import { deleteDocument, renameDocument, restoreDocument, setDocumentExpiry } from "./actions"
 import { addPickedFiles } from "./add"
@@ -70,6 +71,14 @@ it("sets a reminder again that was missed in Trash, but not one that was deleted
   for (const action of [deleteReminder(reminders()[0].id), deleteDocument(id), restoreDocument(id)])
     await commit(action)
   expect(reminders()).toEqual([])
+})
+
+it("never deletes a reminder that has become a bill", async () => {
+  const { id, commit, reminders } = await phoneWithVisa("2028-01-20")
+  await commit(saveReminder(reminders()[0].id, { bill: entry() }))
+  await commit(deleteDocument(id))
+  await commit(restoreDocument(id))
+  expect(reminders()).toMatchObject([{ linkedId: null, bill: { amountMinor: 1000 } }])
 })
 
 it.each([

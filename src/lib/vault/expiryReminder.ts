@@ -1,6 +1,6 @@
 import { createDateFormat } from "@/lib/dates/format"
 import { newId } from "@/lib/ids"
-import { put, type Change } from "@/lib/records/changes"
+import { put, remove, type Change } from "@/lib/records/changes"
 import type { Records } from "@/lib/records/collections"
 import type { Reminder } from "@/lib/records/schemas/reminder"
 import type { HeldReminder } from "@/lib/records/schemas/vaultDoc"
@@ -26,14 +26,28 @@ export function titleAfterRename(title: string, oldName: string, newName: string
   return title.startsWith(start) ? titleStart(newName) + title.slice(start.length) : title
 }
 
+/** One that the owner has made into a bill is about money by now, so it stays, unlinked. */
+export function dropReminders(records: Records, docId: string): Change[] {
+  return remindersOf(records, docId).map(reminder =>
+    reminder.bill
+      ? put("reminders", { ...reminder, linkedId: null })
+      : remove("reminders", reminder.id)
+  )
+}
+
+/** What it takes to set the document's reminder again after `dropReminders`. */
+export function reminderToHold(records: Records, docId: string): HeldReminder | undefined {
+  const reminder = upcomingReminderOf(records, docId)
+  if (!reminder || reminder.bill) return undefined
+  const { title, kind, firstAt, repeat, anchor = null } = reminder
+  return { title, kind, firstAt, repeat, anchor }
+}
+
 export function addExpiryReminder(
   docId: string,
-  { title, firstAt, repeat }: HeldReminder,
+  { title, kind, firstAt, repeat, anchor }: HeldReminder,
   now: Date
 ): Change {
-  const timing = startingAt(firstAt, repeat)
-  return put(
-    "reminders",
-    catchUpTo(now)({ ...timing, id: newId(), title, kind: "personal", linkedId: docId })
-  )
+  const timing = startingAt(firstAt, repeat, anchor)
+  return put("reminders", catchUpTo(now)({ ...timing, id: newId(), title, kind, linkedId: docId }))
 }

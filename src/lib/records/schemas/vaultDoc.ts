@@ -1,16 +1,16 @@
 import { z } from "zod"
 
-import { repeats } from "@/lib/reminders/repeat"
-
 import { dayField, idField, instantField } from "./fields"
-import { wallClockField } from "./reminder"
+import { reminderSchema } from "./reminder"
 import { costField, hashField, keyField, saltField } from "./secrets"
 import { trashField } from "./trash"
 
-const heldReminderField = z.object({
-  title: z.string(),
-  firstAt: wallClockField,
-  repeat: z.enum(repeats),
+const heldReminderField = reminderSchema.pick({
+  title: true,
+  kind: true,
+  firstAt: true,
+  repeat: true,
+  anchor: true,
 })
 
 export const vaultDocSchema = z.object({
