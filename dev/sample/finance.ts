@@ -1,8 +1,11 @@
+import type { BillTerms } from "@/lib/bills/terms"
 import { addDays, dayOf, monthOf } from "@/lib/dates/days"
 import { newId } from "@/lib/ids"
 import { toMinor, toMoney } from "@/lib/money/amount"
 import { put } from "@/lib/records/changes"
 import type { Transaction } from "@/lib/records/schemas/finance"
+import { countBefore, nthDay, type Repeat } from "@/lib/reminders/repeat"
+import { catchUpTo, MORNING, startingAt } from "@/lib/reminders/timing"
 
 import type { AddSample } from "."
 
@@ -46,6 +49,12 @@ const HABITS: [everyDays: number, ...Entry][] = [
   [23, "expense", "card", "shopping", "Clothes", 7900],
   [41, "income", "bank", "business", "Logo design", 45_000],
 ]
+const BILLS: [inDays: number, repeat: Repeat, ...Entry][] = [
+  [-2, "monthly", "expense", "bank", "bills", "Broadband", 3900],
+  [0, "monthly", "expense", "card", "health", "Gym", 2900],
+  [47, "yearly", "expense", "bank", "transport", "Car insurance", 54_000],
+]
+const MONTHLY_BILLS = ["Monthly pay", "Rent", "Card bill"]
 
 export const addSampleFinance: AddSample = store =>
   store.commit(({ settings: { currencyDecimals: decimals } }, now) => {
@@ -60,12 +69,41 @@ export const addSampleFinance: AddSample = store =>
       ),
     ]
 
-    function add(date: string, [type, accountId, target, note, amount]: Entry, extra = 0): void {
+    function termsOf([type, accountId, target, , amount]: Entry, extra = 0): BillTerms {
       const [categoryId, toAccountId] = type === "transfer" ? [null, target] : [target, null]
-      const fields = { type, categoryId, accountId, toAccountId, date, note, decimals }
+      return {
+        type,
+        categoryId,
+        accountId,
+        toAccountId,
+        amountMinor: minor(amount + extra),
+        decimals,
+      }
+    }
+
+    function add(date: string, entry: Entry, extra = 0): void {
       changes.push(
-        put("transactions", { id: newId(), amountMinor: minor(amount + extra), ...fields })
+        put("transactions", { id: newId(), date, note: entry[3], ...termsOf(entry, extra) })
       )
+    }
+
+    function addBill(firstDay: string, repeat: Repeat, entry: Entry): void {
+      const reminder = catchUpTo(now)({
+        ...startingAt(`${firstDay}T${MORNING}`, repeat),
+        id: newId(),
+        title: entry[3],
+        kind: "finance",
+        linkedId: null,
+        bill: { ...termsOf(entry), closedUntil: null, owed: [] },
+      })
+      changes.push(put("reminders", reminder))
+    }
+
+    for (const [inDays, repeat, ...entry] of BILLS)
+      addBill(addDays(dayOf(now), inDays), repeat, entry)
+    for (const [day, ...entry] of MONTHLY.filter(each => MONTHLY_BILLS.includes(each[4]))) {
+      const paid = countBefore(`${month}-${day}`, "monthly", addDays(dayOf(now), 1))
+      addBill(nthDay(`${month}-${day}`, "monthly", paid), "monthly", entry)
     }
 
     for (let daysAgo = DAYS; daysAgo >= 0; daysAgo--) {

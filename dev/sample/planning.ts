@@ -27,7 +27,12 @@ export const addSamplePlans: AddSample = store =>
     const reminders = [
       ["Take vitamin D", "personal", `${inDays(-12)}T08:00`, "daily"],
       ["Eye test", "appointment", `${inDays(2)}T15:30`, "none"],
-      ["Pay the rent", "finance", `${addMonths(monthOf(inDays(0)), 1)}-01T09:00`, "monthly"],
+      [
+        "Check the card statement",
+        "finance",
+        `${addMonths(monthOf(inDays(0)), 1)}-01T09:00`,
+        "monthly",
+      ],
       ["Haircut", "appointment", `${inDays(-3)}T17:00`, "none"],
     ] as const
     return [

@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from "../../dev/secrets"
 import { expect, test } from "../support/browser"
 
 const press = (app, card, name) =>
@@ -116,7 +117,7 @@ test("a daily reminder opens from a cold start, and is deleted and brought back"
 test("Home shows the next three, and a reminder links to a task", async ({ app }) => {
   await app.loadSample()
   await expect(
-    app.button(/^(Take vitamin|Send the invoice|Eye test|Pay the rent|Haircut)/)
+    app.button(/^(Take vitamin|Send the invoice|Eye test|Check the card|Haircut)/)
   ).toHaveText([/vitamin/, /invoice/, /Eye test/])
   await app.tap(/^Eye test/)
   await app.tap("Task or transaction")
@@ -126,4 +127,30 @@ test("Home shows the next three, and a reminder links to a task", async ({ app }
   await app.tap(/^Eye test/)
   await app.tap(/^Book the car service/)
   await expect(app.heading("Edit task")).toBeVisible()
+})
+
+test("an expiry reminder leads to its document, through the password", async ({ app, page }) => {
+  await app.set("notificationPermission", "granted")
+  await app.loadSample()
+  const passport = (await app.stored("vaultDocs")).find(doc => doc.passwordHash)
+  const eyeTest = (await app.stored("reminders")).find(({ title }) => title === "Eye test")
+  await app.seed({
+    vaultDocs: [{ ...passport, expiresOn: "2027-03-17" }],
+    reminders: [
+      { ...eyeTest, title: "Renew it", firstAt: "2027-03-10T11:00", linkedId: passport.id },
+    ],
+  })
+  await app.tap(/^Renew it/)
+  await app.tap("Edit reminder")
+  await app.tap(/^Passport scan.pdf Expires in 7 days/)
+  await expect(app.heading("Enter the password")).toBeVisible()
+
+  await app.restart()
+  await app.run("setClock", "2027-03-10T11:00")
+  await press(app, "Notification: Renew it", "Open")
+  await app.tap("Open document")
+  await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORD)
+  await expect(app.systemCard("Viewer")).toHaveCount(0)
+  await app.tap("Open")
+  await expect(app.systemCard("Viewer")).toContainText("Passport scan.pdf")
 })

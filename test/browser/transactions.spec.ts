@@ -24,6 +24,22 @@ test("income and expenses add up on Home and in Finance", async ({ app }) => {
   await expect(app.heading("Nothing this month")).toBeVisible()
 })
 
+test("a receipt is linked when its entry is saved, and goes with it", async ({ app }) => {
+  await app.openTab("Finance")
+  await app.tap("Add")
+  await app.tap("Receipt")
+  await app.pick("Camera", "assets/icon.png")
+  await expect(app.button(/^Open Photo/)).toBeVisible()
+  expect(await app.stored("attachments")).toEqual([])
+  await app.field("Amount").fill("12")
+  await app.tap("Save")
+  await app.tap(/With an attachment -\$12.00/)
+  const [{ id }] = await app.stored("transactions")
+  expect(await app.stored("attachments")).toMatchObject([{ ownerId: id }])
+  await app.tap("Delete")
+  await expect.poll(() => app.stored("attachments")).toEqual([])
+})
+
 test.describe("in Germany", () => {
   test.use({ locale: "de-DE" })
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 
+import { AttachmentMark } from "@/components/attachments/AttachmentMark"
 import { Row } from "@/components/ui/Row"
 import { useRecords } from "@/hooks/useRecords"
 import { UNCATEGORISED } from "@/lib/finance/categories"
@@ -17,7 +18,7 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
   const isTransfer = type === "transfer"
   const [title, ...details] = [
     note,
-    isTransfer ? !note && typeLabels.transfer : category.name,
+    isTransfer ? !note && typeLabels.transfer : category.name !== note && category.name,
     accountNames(accounts, transaction),
   ].flatMap(text => text || [])
   return (
@@ -25,7 +26,12 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
       title={title}
       detail={details.join(" · ")}
       leading={<EntryBadge entry={transaction} />}
-      trailing={<EntryAmount entry={transaction} />}
+      trailing={
+        <>
+          <AttachmentMark ownerId={id} />
+          <EntryAmount entry={transaction} />
+        </>
+      }
       onPress={() => navigation.navigate("TransactionForm", { id })}
     />
   )

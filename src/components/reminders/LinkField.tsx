@@ -6,9 +6,11 @@ import type { ReactElement } from "react"
 import { Field } from "@/components/form/Field"
 import { Chip, ChipRow } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
+import { useRecords } from "@/hooks/useRecords"
 import type { ReminderKind } from "@/lib/reminders/labels"
 
 import { askForLink } from "./askForLink"
+import { LinkedDocument } from "./LinkedDocument"
 import { LinkedRow } from "./LinkedRow"
 
 interface Props {
@@ -19,6 +21,8 @@ interface Props {
 
 export function LinkField({ kind, linkedId, onChange }: Props): ReactElement {
   const navigation = useNavigation()
+  const doc = useRecords(({ vaultDocs }) => vaultDocs.get(linkedId))
+  if (doc) return <LinkedDocument doc={doc} />
 
   async function choose(): Promise<void> {
     const chosen = await askForLink(kind === "finance" ? "transactions" : "tasks")

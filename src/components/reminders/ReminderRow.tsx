@@ -5,9 +5,11 @@ import type { ReactElement } from "react"
 import { Pressable, View } from "react-native"
 
 import { BillState } from "@/components/bills/BillState"
+import { modules } from "@/components/shell/modules"
 import { classes } from "@/components/ui/classes"
 import { IconBadge } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
+import { useRecords } from "@/hooks/useRecords"
 import { useDateFormat } from "@/hooks/useRegion"
 import { isBill } from "@/lib/bills/terms"
 import type { Reminder } from "@/lib/records/schemas/reminder"
@@ -22,12 +24,13 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
   const openReminder = useOpenReminder()
   const format = useDateFormat()
   const { title, kind, repeat, status, snoozedUntil } = reminder
-  const { icon, hue } = kindLooks[kind]
+  const doc = useRecords(({ vaultDocs }) => vaultDocs.get(reminder.linkedId))
+  const { icon, hue } = doc ? modules.Vault : kindLooks[kind]
   const isPast = status !== "scheduled"
   return (
     <Pressable
       role="button"
-      accessibilityHint={`${kindLabels[kind]} reminder`}
+      accessibilityHint={`${doc ? "Document" : kindLabels[kind]} reminder`}
       className="min-h-14 flex-row items-center gap-3 border-b border-border px-4 py-2.5 active:bg-muted"
       onPress={() => openReminder(reminder)}
     >

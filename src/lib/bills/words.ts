@@ -1,5 +1,5 @@
+import { daysBetween } from "@/lib/dates/between"
 import type { DateFormat } from "@/lib/dates/format"
-import { daysBetween } from "@/lib/reminders/repeat"
 
 export const billWords = {
   expense: { name: "Bill", done: "Paid" },

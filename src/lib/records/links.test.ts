@@ -3,7 +3,7 @@ import { expect, it } from "vitest"
 
 import { openTestStore } from "../../../test/support/records"
 import { put, remove } from "./changes"
-import { links, withLinkedChanges } from "./links"
+import { links, targetOf, withLinkedChanges } from "./links"
 
 const linked = [
   put("accounts", { id: "bank" }),
@@ -63,10 +63,12 @@ it("leaves no dangling reference after any deletion, and undo brings all back", 
       else await deleting
 
       const records = store.records()
-      for (const { from, field } of links) {
-        const targets = links.filter(link => link.from === from && link.field === field)
-        for (const holder of records[from].all().filter(each => each[field]))
-          expect(targets.some(({ to }) => records[to].get(holder[field]))).toBe(true)
+      for (const link of links) {
+        const targets = links.filter(
+          ({ from, field }) => link.from === from && link.field === field
+        )
+        for (const id of records[link.from].all().flatMap(each => targetOf(each, link) ?? []))
+          expect(targets.some(({ to }) => records[to].get(id))).toBe(true)
       }
       await store.undo()
       for (const { collection, id, record } of linked)

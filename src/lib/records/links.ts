@@ -55,6 +55,11 @@ export function targetOf(holder: Identified, link: Link): string | null {
     string | null
 }
 
+export function withoutTarget(holder: Holder, link: Link): Holder {
+  const [field, inner] = pathOf(link)
+  return { ...holder, [field]: inner ? { ...(holder[field] as object), [inner]: null } : null }
+}
+
 const isRemoval = (change: Change): change is RecordChange =>
   change.collection !== "settings" && change.record === null
 
@@ -109,7 +114,5 @@ function released(holder: Holder, link: Link): Holder | null {
     throw new UserFacingError(`${collectionLabels[from]} still use this, so it can’t be deleted.`)
   }
   // Money that is owed outlasts whatever its reminder was linked to.
-  if (onDelete === "delete" && !holder.bill) return null
-  const [field, inner] = pathOf(link)
-  return { ...holder, [field]: inner ? { ...(holder[field] as object), [inner]: null } : null }
+  return onDelete === "delete" && !holder.bill ? null : withoutTarget(holder, link)
 }

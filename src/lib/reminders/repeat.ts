@@ -1,5 +1,6 @@
 import dayjs from "dayjs"
 
+import { daysBetween } from "@/lib/dates/between"
 import { DAY_MS, instantAt, splitWallClock } from "@/lib/dates/days"
 
 export const repeats = ["none", "daily", "weekly", "monthly", "yearly"] as const
@@ -33,10 +34,6 @@ export function countBefore(firstDay: string, repeat: Repeat, day: string): numb
   let index = Math.floor(daysBetween(firstDay, day) / STEPS[repeat].days)
   while (daysBetween(nthDay(firstDay, repeat, index), day) > 0) index++
   return index
-}
-
-export function daysBetween(from: string, to: string): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS
 }
 
 export function nthOccurrence(first: string, repeat: Recurring, index: number): Date {

@@ -1,3 +1,4 @@
+import { daysBetween } from "@/lib/dates/between"
 import { addDays, instantAt, MINUTE_MS, splitWallClock, wallClockOf } from "@/lib/dates/days"
 import type { DateFormat } from "@/lib/dates/format"
 import { newId } from "@/lib/ids"
@@ -7,7 +8,6 @@ import type { Task } from "@/lib/records/schemas/task"
 import type { Table } from "@/lib/records/table"
 import { cached } from "@/lib/records/views"
 import type { Anchor } from "@/lib/reminders/anchor"
-import { daysBetween } from "@/lib/reminders/repeat"
 import { catchUpTo, MORNING, startingAt } from "@/lib/reminders/timing"
 
 const DAY_MINUTES = 1440

@@ -1,4 +1,5 @@
-import { addDays, DAY_MS, dayOf, instantAt, splitWallClock } from "@/lib/dates/days"
+import { daysBetween } from "@/lib/dates/between"
+import { addDays, dayOf, instantAt, splitWallClock } from "@/lib/dates/days"
 import { newId } from "@/lib/ids"
 import type { Task } from "@/lib/records/schemas/task"
 import { occurrencesAfter } from "@/lib/reminders/repeat"
@@ -22,6 +23,6 @@ export function nextInSeries(
 
   // A reminder with a time of its own stays as many days from the due date.
   const [day, time] = splitWallClock(reminder)
-  const daysOn = (Date.parse(next.dueDate) - Date.parse(task.dueDate)) / DAY_MS
+  const daysOn = daysBetween(task.dueDate, next.dueDate)
   return { task: next, remindAt: `${addDays(day, daysOn)}T${time}` }
 }

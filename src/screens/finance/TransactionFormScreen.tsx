@@ -3,6 +3,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { useState, type ReactElement } from "react"
 import { useFormState, useWatch } from "react-hook-form"
 
+import { AttachmentChips } from "@/components/attachments/AttachmentChips"
 import { RepeatChip } from "@/components/bills/RepeatChip"
 import { AccountChip } from "@/components/finance/entry/AccountChip"
 import { CategoryChips } from "@/components/finance/entry/CategoryChips"
@@ -18,6 +19,7 @@ import { modules } from "@/components/shell/modules"
 import { ChipRow } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
 import { SlidingSwitch } from "@/components/ui/SlidingSwitch"
+import { usePendingAttachments } from "@/hooks/attachments/usePendingAttachments"
 import { useRevealSaved } from "@/hooks/finance/useRevealSaved"
 import { useCommit } from "@/hooks/useCommit"
 import { useCurrentDay } from "@/hooks/useNow"
@@ -50,11 +52,12 @@ export function TransactionFormScreen({
   })
   const { isDirty, errors } = useFormState({ control })
   const [repeat, setRepeat] = useState<Repeat>("none")
-  const leave = useDiscardGuard(isDirty || repeat !== "none")
+  const receipts = usePendingAttachments(id)
+  const leave = useDiscardGuard(isDirty || receipts.isDirty || repeat !== "none")
 
   const save = handleSubmit(async fields => {
     const entry = { ...existing, ...fields, id }
-    const steps = [saveTransaction(entry), repeatTransaction(entry, repeat)]
+    const steps = [receipts.saveWith(saveTransaction(entry)), repeatTransaction(entry, repeat)]
     if (!(await commit((records, now) => steps.flatMap(step => step(records, now))))) return
     revealSaved(fields.date, existing?.date)
     leave()
@@ -114,6 +117,7 @@ export function TransactionFormScreen({
           <AccountChip value={accountId} onChange={chosen => choose({ accountId: chosen })} />
         )}
         <RepeatChip entry={{ id, date }} value={repeat} onChange={setRepeat} />
+        <AttachmentChips label="Receipt" pending={receipts} />
       </ChipRow>
     </FormScreen>
   )

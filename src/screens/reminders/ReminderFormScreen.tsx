@@ -85,7 +85,13 @@ export function ReminderFormScreen({
       {kind === "finance" && (
         <BillFields control={control} isOptional={!isBill} onChange={bill => change({ bill })} />
       )}
-      <Field label={isBill ? "Next due" : "When"} error={formState.errors.time?.message}>
+      <Field
+        label={isBill ? "Next due" : "When"}
+        hint={
+          saved?.bill && saved.repeat !== "none" ? "Any that are already due stay due." : undefined
+        }
+        error={formState.errors.time?.message}
+      >
         <ChipRow>
           <DateChip
             title="Date"
