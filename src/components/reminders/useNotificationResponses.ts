@@ -36,7 +36,7 @@ export function useNotificationResponses(): void {
     if (!reminder) return showNotice("That reminder has been deleted.")
     const task = taskOwning(reminder, tasks)
     if (action !== "open" && isBill(reminder) && countDue(reminder, dayOf(clock.now())) === 0)
-      showNotice("That is already paid or skipped.")
+      showNotice("Nothing is due for that now.")
     // Done on a bill asks first: money is never recorded, or let go, unseen.
     else if (action === "open" || (action === "done" && isBill(reminder))) {
       drawer.close()

@@ -4,7 +4,7 @@ import { moneyOf, type Money } from "@/lib/money/amount"
 import type { Reminder } from "@/lib/records/schemas/reminder"
 import type { Table } from "@/lib/records/table"
 
-import { countDue, dueDays, upcomingDay } from "./openDays"
+import { countDue, dueDays, oldestOpenDay, upcomingDay } from "./openDays"
 import { paymentId } from "./payments"
 import { billsOf, type BillReminder, type BillTerms } from "./terms"
 
@@ -25,6 +25,18 @@ function oldestFirst(a: Occurrence, b: Occurrence): number {
   return compareText(a.day, b.day) || compareText(a.reminder.title, b.reminder.title)
 }
 
+function oneOfEach(
+  bills: readonly BillReminder[],
+  dayFor: (reminder: BillReminder) => string | undefined
+): Occurrence[] {
+  return bills
+    .flatMap(reminder => {
+      const day = dayFor(reminder)
+      return day ? occurrence(reminder, day) : []
+    })
+    .sort(oldestFirst)
+}
+
 /** The oldest `limit` of those due by today, and how many more there are. */
 export function dueBills(
   reminders: Table<Reminder>,
@@ -33,8 +45,11 @@ export function dueBills(
 ): { due: Occurrence[]; more: number } {
   const bills = billsOf(reminders)
   const count = bills.reduce((sum, reminder) => sum + countDue(reminder, today), 0)
+  const longestWaiting = oneOfEach(bills, oldestOpenDay).slice(0, limit)
   const due = joinLists(
-    bills.map(reminder => dueDays(reminder, today, limit).map(day => occurrence(reminder, day)))
+    longestWaiting.map(({ reminder }) =>
+      dueDays(reminder, today, limit).map(day => occurrence(reminder, day))
+    )
   )
     .sort(oldestFirst)
     .slice(0, limit)
@@ -43,12 +58,7 @@ export function dueBills(
 
 /** The next one of each bill after today. */
 export function upcomingBills(reminders: Table<Reminder>, today: string): Occurrence[] {
-  return billsOf(reminders)
-    .flatMap(reminder => {
-      const day = upcomingDay(reminder, today)
-      return day ? occurrence(reminder, day) : []
-    })
-    .sort(oldestFirst)
+  return oneOfEach(billsOf(reminders), reminder => upcomingDay(reminder, today))
 }
 
 /** What is still open in a month, by type. The present month takes in what is overdue. */

@@ -29,9 +29,19 @@ const firstOpen = cached((reminder: BillReminder) => {
   return { index, day: dayAt(reminder, index) }
 })
 
+const knownCounts = cached((_reminder: BillReminder) => new Map<string, number>())
+
 function countInSeries(reminder: BillReminder, lastDay: string): number {
   const { index, day } = firstOpen(reminder)
-  return day && day <= lastDay ? indexFrom(reminder, addDays(lastDay, 1)) - index : 0
+  if (!day || day > lastDay) return 0
+  const known = knownCounts(reminder)
+  const count = known.get(lastDay) ?? indexFrom(reminder, addDays(lastDay, 1)) - index
+  known.set(lastDay, count)
+  return count
+}
+
+export function oldestOpenDay(reminder: BillReminder): string | undefined {
+  return reminder.bill.owed.at(0) ?? firstOpen(reminder).day
 }
 
 /** How many days are open up to and including `lastDay`. */

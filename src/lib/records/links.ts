@@ -55,7 +55,7 @@ export function targetOf(holder: Identified, link: Link): string | null {
     string | null
 }
 
-export function withoutTarget(holder: Holder, link: Link): Holder {
+function withoutTarget(holder: Holder, link: Link): Holder {
   const [field, inner] = pathOf(link)
   return { ...holder, [field]: inner ? { ...(holder[field] as object), [inner]: null } : null }
 }

@@ -18,7 +18,7 @@ import { modules } from "@/components/shell/modules"
 import { ChipRow } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
 import { useCommit } from "@/hooks/useCommit"
-import { useRecordStore } from "@/hooks/useRecords"
+import { useRecords, useRecordStore } from "@/hooks/useRecords"
 import { useCountry } from "@/hooks/useRegion"
 import { useServices } from "@/hooks/useServices"
 import { billWords } from "@/lib/bills/words"
@@ -52,6 +52,8 @@ export function ReminderFormScreen({
   const change = useFieldChanges(form)
   const leave = useDiscardGuard(formState.isDirty)
   const isBill = Boolean((saved ?? params.draft)?.bill)
+  // An expiry reminder comes and goes with its document, so it can't hold money that is owed.
+  const isExpiry = useRecords(({ vaultDocs }) => vaultDocs.get(linkedId) !== undefined)
   const subject = isBill ? billWords[billType].name : "Reminder"
 
   const save = handleSubmit(async fields => {
@@ -81,7 +83,9 @@ export function ReminderFormScreen({
         placeholder={isBill ? "What is it for?" : "Remind me to…"}
         autoFocus={!saved}
       />
-      {!isBill && <KindField value={kind} onChange={chosen => change({ kind: chosen })} />}
+      {!isBill && !isExpiry && (
+        <KindField value={kind} onChange={chosen => change({ kind: chosen })} />
+      )}
       {kind === "finance" && (
         <BillFields control={control} isOptional={!isBill} onChange={bill => change({ bill })} />
       )}
