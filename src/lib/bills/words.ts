@@ -1,4 +1,4 @@
-import { daysBetween } from "@/lib/dates/between"
+import { daysBetween } from "@/lib/calculators/calendar"
 import type { DateFormat } from "@/lib/dates/format"
 
 export const billWords = {
