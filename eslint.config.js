@@ -1,5 +1,7 @@
 const expo = require("eslint-config-expo/flat")
 
+const bench = require("./bench/package.json")
+
 // Each layer may import only those after it.
 const layers = ["navigation", "screens", "components", "hooks", "lib"]
 const inSource = name => `./src/${name}`
@@ -70,6 +72,11 @@ module.exports = [
   {
     files: ["**/*.cjs", "**/*.config.js"],
     languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
+    // The benchmark's own packages are installed only when it first runs.
+    files: ["bench/**/*.ts"],
+    settings: { "import/core-modules": Object.keys(bench.devDependencies) },
   },
   {
     files: ["{src,dev}/**/*.{ts,tsx}"],
