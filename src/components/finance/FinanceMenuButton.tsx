@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right"
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical"
+import FileDown from "lucide-react-native/icons/file-down"
 import List from "lucide-react-native/icons/list"
 import Tags from "lucide-react-native/icons/tags"
 import type { ReactElement } from "react"
@@ -18,6 +19,11 @@ export function FinanceMenuButton(): ReactElement {
     },
     { label: "All entries", icon: List, onPress: () => navigation.navigate("Entries", {}) },
     { label: "Categories", icon: Tags, onPress: () => navigation.navigate("Categories") },
+    {
+      label: "Import statement",
+      icon: FileDown,
+      onPress: () => navigation.navigate("ImportStatement"),
+    },
   ]
   return (
     <IconButton

@@ -1,1 +1,5 @@
-export const statementRoutes = {}
+import { ImportStatementScreen } from "@/screens/statements/ImportStatementScreen"
+
+export const statementRoutes = {
+  ImportStatement: () => ImportStatementScreen,
+}

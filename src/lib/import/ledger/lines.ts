@@ -3,6 +3,7 @@ import type { Ledger } from "@/lib/finance/ledger"
 import { newId } from "@/lib/ids"
 import { THOUSANDTHS_PER_MINOR } from "@/lib/money/amount"
 import type { Account, Transaction } from "@/lib/records/schemas/finance"
+import { startOf } from "@/lib/text"
 
 import { oncePerText } from "../statement/tally"
 import type { StatementRow } from "../statement/types"
@@ -40,6 +41,10 @@ export const dayNumberOf = oncePerText(day => Date.parse(day) / DAY_MS)
 
 export function typeOf({ otherAccountId, thousandths }: Line): Transaction["type"] {
   return otherAccountId ? "transfer" : thousandths < 0 ? "expense" : "income"
+}
+
+export function titleOf({ row }: Line): string {
+  return startOf(row.note, 200) || row.category || (row.toAccount ? "Transfer" : "No description")
 }
 
 export function placeRows(

@@ -16,7 +16,8 @@ export function scopeOf(account: string): string {
 }
 
 export function marksOf({ importKey }: Transaction): string[] {
-  return importKey ? importKey.split(" ") : []
+  if (!importKey) return []
+  return importKey.includes(" ") ? importKey.split(" ") : [importKey]
 }
 
 /** The scope and fingerprint, by which a row finds its entry. */

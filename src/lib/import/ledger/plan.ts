@@ -1,3 +1,4 @@
+import { UNCATEGORISED } from "@/lib/finance/categories"
 import type { Ledger } from "@/lib/finance/ledger"
 import { groupBy } from "@/lib/lists"
 import { MAX_DECIMALS, MoneySum, type Money } from "@/lib/money/amount"
@@ -45,6 +46,20 @@ export function categoryOf(line: Line, plan: Plan, { categories }: Picks): Categ
   return picked === undefined ? plan.suggestCategory(line) : plan.ledger.categories.get(picked)
 }
 
+const KNOWN_LABELS = {
+  imported: "Already imported",
+  recorded: "Already recorded",
+  otherSide: "Other side of a transfer",
+}
+
+/** What becomes of a row, in a few words. */
+export function fateOf(line: Line, plan: Plan, picks: Picks): string {
+  if (!isTicked(line, picks)) return line.known ? KNOWN_LABELS[line.known] : "Left out"
+  const other = plan.accounts.get(line.otherAccountId ?? "")
+  if (other) return `Transfer ${line.thousandths < 0 ? "to" : "from"} ${other.name}`
+  return (categoryOf(line, plan, picks) ?? UNCATEGORISED).name
+}
+
 export interface Summary {
   count: number
   /** Unticked rows that the ledger already holds. */
@@ -53,6 +68,8 @@ export interface Summary {
   moneyOut: Money
   /** Between two accounts that the file names. */
   transfers: Money
+  firstDay: string
+  lastDay: string
 }
 
 /** The totals of the ticked rows. */
@@ -60,11 +77,15 @@ export function summarise({ lines }: Plan, picks: Picks): Summary {
   const [moneyIn, moneyOut, transfers] = [new MoneySum(), new MoneySum(), new MoneySum()]
   let count = 0
   let known = 0
+  let first: Line | undefined
+  let last: Line | undefined
   for (const line of lines) {
     if (isTicked(line, picks)) {
       const sum = line.row.toAccount ? transfers : line.thousandths < 0 ? moneyOut : moneyIn
       sum.add(Math.abs(line.thousandths), MAX_DECIMALS)
       count++
+      if (!first || line.day < first.day) first = line
+      if (!last || line.day > last.day) last = line
     } else if (line.match) known++
   }
   return {
@@ -73,6 +94,8 @@ export function summarise({ lines }: Plan, picks: Picks): Summary {
     moneyIn: moneyIn.total(),
     moneyOut: moneyOut.total(),
     transfers: transfers.total(),
+    firstDay: first?.row.date ?? "",
+    lastDay: last?.row.date ?? "",
   }
 }
 

@@ -30,10 +30,12 @@ function earlierScopes({ transactions }: Ledger, { rows }: Source): Map<string, 
   const imported = transactions.all().filter(entry => entry.importKey)
   if (imported.length === 0) return counts
   const fingerprints = new Set(rows.map(row => row.fingerprint))
-  for (const mark of imported.flatMap(marksOf)) {
-    if (!fingerprints.has(fingerprintIn(mark))) continue
-    const scope = scopeIn(mark)
-    counts.set(scope, (counts.get(scope) ?? 0) + 1)
+  for (const entry of imported) {
+    for (const mark of marksOf(entry)) {
+      if (!fingerprints.has(fingerprintIn(mark))) continue
+      const scope = scopeIn(mark)
+      counts.set(scope, (counts.get(scope) ?? 0) + 1)
+    }
   }
   return counts
 }

@@ -5,6 +5,11 @@ import { readAmount } from "./amounts"
 import type { Layout } from "./layout"
 import { MONEY_ROLES, type ColumnRole, type Finding, type StatementOptions } from "./types"
 
+interface MarkFinding extends Finding<DecimalMark> {
+  /** An amount that the other mark would change, where none proves the mark. */
+  example?: string
+}
+
 /** The decimal mark that a cell proves: "12,5" and "1.234.567" do, "1.234" doesn't. */
 export function markShownBy(cell: string): DecimalMark | undefined {
   const marks = toAsciiDigits(cell).match(/[.,](?=\d)/g) as DecimalMark[] | null
@@ -19,9 +24,17 @@ export function settleDecimalMark(
   layout: Layout,
   roles: readonly ColumnRole[],
   options: StatementOptions
-): Finding<DecimalMark> & { example?: string } {
-  const known = options.decimalMark ?? (layout.isOwn ? "." : undefined)
-  if (known) return { value: known, isGuess: false }
+): MarkFinding {
+  const found = findDecimalMark(layout, roles, options.decimals)
+  return options.decimalMark ? { ...found, value: options.decimalMark, isGuess: false } : found
+}
+
+function findDecimalMark(
+  layout: Layout,
+  roles: readonly ColumnRole[],
+  usualDecimals: number
+): MarkFinding {
+  if (layout.isOwn) return { value: ".", isGuess: false }
 
   let firstLone: RegExpExecArray | null = null
   for (const at of MONEY_ROLES.map(role => roles.indexOf(role)).filter(index => index >= 0)) {
@@ -37,7 +50,7 @@ export function settleDecimalMark(
 
   const unclear = firstLone[1] as DecimalMark
   const example = firstLone[0].replace(/^\D+|\D+$/g, "")
-  const decimals = decimalsOfNamedCurrency(layout) ?? options.decimals
+  const decimals = decimalsOfNamedCurrency(layout) ?? usualDecimals
   const value = decimals === 3 ? unclear : otherMark(unclear)
   // Semicolons between cells and points in dates go with the decimal comma.
   const hasDottedDates = layout.sample[0].cells.some(cell => /^\d\d?\.\d\d?\.\d\d/.test(cell))

@@ -22,15 +22,22 @@ export function settleSigns(
     ? signRuleOf(entries)
     : { stated: entries.map((): Direction => "in"), rest: sure("in") }
   const positiveIs = chosen ?? rest.value
-  let example: StatementRow | undefined
+  const open = entries.map(entry => entry.row).filter((row, at) => !stated[at] && !row.toAccount)
+  const example = typicalRow(open.slice(0, ROWS_WEIGHED))
   const rows = entries.map(({ row, fee }, index) => {
-    if (!stated[index] && !row.toAccount) example ??= row
     const signed = (stated[index] ?? positiveIs) === "in" ? row.amountMinor : -row.amountMinor
     row.amountMinor = (row.toAccount ? -Math.abs(signed) : signed) - fee
     return row
   })
   if (!example) return { rows, value: null, isGuess: false }
   return { rows, example, value: positiveIs, isGuess: !chosen && rest.isGuess }
+}
+
+/** The owner's word on this row settles the rest, so it mustn't be the one salary among purchases. */
+function typicalRow(rows: StatementRow[]): StatementRow | undefined {
+  const bySize = [...rows].sort((a, b) => a.amountMinor - b.amountMinor)
+  const fromMiddle = bySize.slice(0, Math.ceil(rows.length / 2)).reverse()
+  return fromMiddle.find(row => row.note && likelyDirection(row.note) !== "in") ?? fromMiddle[0]
 }
 
 function sure(value: Direction): Finding<Direction> {

@@ -22,7 +22,8 @@ export function ranked<Item>(
 export function oncePerText<Result>(read: (text: string) => Result): (text: string) => Result {
   const results = new Map<string, Result>()
   return text => {
-    if (!results.has(text)) results.set(text, read(text))
-    return results.get(text) as Result
+    let result = results.get(text)
+    if (result === undefined && !results.has(text)) results.set(text, (result = read(text)))
+    return result as Result
   }
 }
