@@ -12,9 +12,11 @@ export function decodeText(bytes: Uint8Array): string {
 }
 
 /** chardet gives flawless UTF-8 with a few accents only 80, which English prose beats as Latin-1. */
-function encodingOf(sample: Uint8Array): string | undefined {
-  const matches = analyse(sample)
-  return (matches.find(it => it.name === "UTF-8" && it.confidence >= 80) ?? matches[0])?.name
+function encodingOf(sample: Uint8Array): string {
+  // 10 is what it gives any encoding when a text is too short to tell.
+  const matches = analyse(sample).filter(it => it.confidence > 10)
+  const best = matches.find(it => it.name === "UTF-8" && it.confidence >= 80) ?? matches[0]
+  return best?.name ?? "windows-1252"
 }
 
 /** chardet is slow on megabytes, so it gets the stretch where plain ASCII ends. */

@@ -73,6 +73,10 @@ describe("Markdown", () => {
     expect(read(text)).toMatchObject({ title: "Trip", body: text })
   })
 
+  test.each(["Café", "20°C"])("%s alone reads in Windows-1252", text => {
+    expect(read(Buffer.from(text, "latin1")).body).toBe(text)
+  })
+
   test("front matter that no field takes ends the body", () => {
     const unread = "aliases:\n- Rome\ncreated: 2021-02-30\ntags: #a #b\ntitle: Flat #4"
     expect(read(`---\npinned: true\n${unread}\n---\nText`)).toMatchObject({

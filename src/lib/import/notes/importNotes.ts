@@ -42,7 +42,8 @@ export function importNotes(
   report: ReportProgress
 ): Promise<NoteImport> {
   const { generation } = store.state.getState()
-  return withSources(services.files, picked, async sources => {
+  const { countryCode } = store.records().settings
+  return withSources(services.files, picked, countryCode, async sources => {
     const { notes: found, ...leftOut } = await findNotes(sources, stageOf(report, 0, 0.5))
     const records = store.records()
     const now = services.clock.now()

@@ -17,6 +17,7 @@ const isZip = ({ name, mimeType }: NamedFile): boolean =>
 export async function withSources<Result>(
   files: Files,
   picked: readonly NamedFile[],
+  countryCode: string,
   work: (sources: SourceFile[]) => Promise<Result>
 ): Promise<Result> {
   const cursors: Cursor[] = []
@@ -24,7 +25,7 @@ export async function withSources<Result>(
     if (isZip(file)) {
       const cursor = await openCursor(files, file.path)
       cursors.push(cursor)
-      return listZip(cursor, file)
+      return listZip(cursor, file, countryCode)
     }
     const size = await sizeOf(files, file.path)
     const read = (): Promise<Uint8Array> => takePickedFile(files, file, ATTACHMENT_LIMIT)

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest"
 
 import { MEGABYTE } from "@/lib/files/size"
+import { patchSettings } from "@/lib/records/changes"
 
 import { zipOf } from "../../../../../test/support/noteFiles"
 import { openImportingPhone } from "../../../../../test/support/noteTransfer"
@@ -19,10 +20,12 @@ const swapped = (zip, from, to) =>
 const small = (options?) => zipOf({ "a.md": "First", "b.md": "Second" }, options)
 
 test.each([
-  ["UTF-8", "U\xcc\x88ber uns", "Über uns"],
-  ["the DOS code page", "\x9abersicht caf\x82", "Übersicht café"],
-])("reads a name in %s that has no flag", async (_, stored, title) => {
+  ["UTF-8", "U\xcc\x88ber uns", "Über uns", "JP"],
+  ["the DOS code page", "\x9abersicht caf\x82", "Übersicht café", "DE"],
+  ["GBK", "\xbb\xe1\xd2\xe9", "会议", "CN"],
+])("reads a name in %s that has no flag", async (_, stored, title, countryCode) => {
   const phone = await openImportingPhone()
+  await phone.store.commit(() => [patchSettings({ countryCode })])
   const standIn = "#".repeat(stored.length)
   await phone.bringIn({ "a.zip": swapped(zipOf({ [`${standIn}.md`]: "x" }), standIn, stored) })
   expect(phone.filed()).toEqual([["", title, "x"]])

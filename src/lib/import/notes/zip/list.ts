@@ -9,7 +9,7 @@ import { tidyPath } from "../paths"
 import type { SourceFile } from "../types"
 import type { Cursor } from "./cursor"
 import { contentStart, readDirectory, type ZipEntry } from "./directory"
-import { decodeNames } from "./names"
+import { decodeName } from "./names"
 
 const STORED = 0
 const DEFLATED = 8
@@ -50,7 +50,11 @@ function refuseUnreadable(entries: readonly ZipEntry[]): void {
 }
 
 /** The files in a zip. Each is unpacked when it is read, and never past its stated size. */
-export async function listZip(cursor: Cursor, zip: NamedFile): Promise<SourceFile[]> {
+export async function listZip(
+  cursor: Cursor,
+  zip: NamedFile,
+  countryCode: string
+): Promise<SourceFile[]> {
   function explain(cause: unknown): never {
     if (cause instanceof UserFacingError || cause instanceof Cancelled) throw cause
     throw new UserFacingError(`“${zip.name}” is damaged. Download or make it again.`, { cause })
@@ -58,9 +62,9 @@ export async function listZip(cursor: Cursor, zip: NamedFile): Promise<SourceFil
   if (cursor.size > ZIP_LIMIT.maxBytes) throw new UserFacingError(ZIP_LIMIT.whenLarger)
   const entries = await readDirectory(cursor).catch(explain)
   refuseUnreadable(entries)
-  return decodeNames(entries.map(entry => entry.name)).flatMap((name, index) => {
+  return entries.flatMap(entry => {
+    const name = decodeName(entry.name, countryCode)
     if (/[\\/]$/.test(name)) return []
-    const entry = entries[index]
     return {
       origin: zip.path,
       path: tidyPath(name),
