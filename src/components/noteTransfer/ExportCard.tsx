@@ -50,7 +50,7 @@ export function ExportCard(): ReactElement {
           <Banner
             icon={Lock}
             title={`${countOf(lockedCount, "locked note is", "locked notes are")} left out`}
-            message="Remove a note’s lock to export it."
+            message="Unlock a note to export it."
           />
         )}
         <View className="flex-row flex-wrap gap-3">

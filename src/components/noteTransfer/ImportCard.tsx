@@ -36,7 +36,8 @@ export function ImportCard(): ReactElement {
   return (
     <SettingsCard title="Import">
       <View className="gap-3 p-4">
-        {shown ? <ImportResult result={shown} /> : <ImportGuide />}
+        {!shown && !problem && <ImportGuide />}
+        {shown && <ImportResult result={shown} />}
         {problem ? (
           <View role="alert" aria-live="assertive">
             <Banner hue="red" title="Nothing was imported" message={problem} />
