@@ -65,6 +65,12 @@ it.each([
 it.each([
   ["salary 52000 every month on the last day", {}, { date: "2027-02-28", direction: "income" }],
   ["pay salary 12000 every month", {}, { direction: "expense" }],
+  [
+    "gym tomorrow",
+    { kind: "reminder", date: undefined, time: undefined },
+    { date: "2027-02-11", time: "09:00" },
+  ],
+  ["gym", { time: "18:00" }, { date: "2027-02-10" }],
   ["bus 534 fare 30", {}, { amountMinor: 3000 }],
   [
     "Your card bill of Rs 4,500.00 is due on 20-02-2027. Min due Rs 225.",

@@ -1,3 +1,4 @@
+import { dayOf } from "@/lib/dates/days"
 import { categoriesOfType } from "@/lib/finance/categories"
 import type { Ledger } from "@/lib/finance/ledger"
 import { preparePayees, recallPayee } from "@/lib/finance/payees"
@@ -64,7 +65,12 @@ function moneyFor(title: string, type: Direction, picks: Picks, ledger: Ledger):
 
 export function readEntry(text: string, picks: Picks, context: EntryContext): Entry {
   const { categoryId, accountId, ...overrides } = picks
-  const entry: Entry = { ...read(text, picks, context), ...overrides }
+  const reading = read(text, picks, context)
+  const entry: Entry = { ...reading, ...overrides }
+  // Only a task can do without a date, and only while it has neither time nor repeat.
+  if (entry.kind !== "task") entry.time ??= reading.time
+  if (entry.kind !== "task" || entry.time || entry.repeat)
+    entry.date ??= reading.date ?? dayOf(context.now)
   if (picks.amountMinor) entry.amountProblem = undefined
   if (entry.notice === TIME_HAS_PASSED) entry.notice = undefined
   if (entry.kind === "reminder" && hasPassed(`${entry.date}T${entry.time}`, context.now))

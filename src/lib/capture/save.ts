@@ -16,14 +16,9 @@ function whatIsMissing({ kind, title, body, money, ...entry }: Entry): string | 
   return kind === "note" ? "Write the note first." : `Give the ${kind} a title.`
 }
 
-function addTask(
-  id: string,
-  { title, date, time, repeat, repeatFrom }: Entry,
-  today: string
-): Action {
+function addTask(id: string, { title, date, time, repeat, repeatFrom }: Entry): Action {
   const dueTime = time ?? null
-  const dueDate = date ?? (time ? today : null)
-  const add = saveTask(id, { title, dueDate, dueTime, repeat: repeat ?? "none" })
+  const add = saveTask(id, { title, dueDate: date ?? null, dueTime, repeat: repeat ?? "none" })
   if (!repeatFrom) return add
   // The series counts from the day that was meant, such as a 31st that this month lacks.
   return (records, now) =>
@@ -41,7 +36,7 @@ function actionFor(id: string, entry: Entry, decimals: number, today: string): A
   if (kind === "note") return saveNoteText(id, { title, body })
   if (kind === "reminder")
     return saveReminder(id, { title, date, time, repeat, repeatFrom, bill: terms })
-  return terms ? saveTransaction({ id, ...terms, date, note: title }) : addTask(id, entry, today)
+  return terms ? saveTransaction({ id, ...terms, date, note: title }) : addTask(id, entry)
 }
 
 /** Adds the entry under `id`, in the module that it belongs to. */
