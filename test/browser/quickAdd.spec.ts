@@ -15,7 +15,7 @@ test("each kind of line goes to its module, and can be undone", async ({ app }) 
   await add(app, "call the bank tomorrow 5pm")
   await add(app, "note: gate code 4471")
   await add(app, "read chapter 12")
-  await expect(app.text("Task added to Tasks")).toBeVisible()
+  await expect(app.text("Added to Tasks")).toBeVisible()
   await app.tap("Undo")
   await expect
     .poll(() => app.stored("tasks"))

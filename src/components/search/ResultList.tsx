@@ -29,7 +29,7 @@ export function ResultList({
   groups,
   narrowTo,
   showMore,
-}: Pick<Search, "query" | "scope" | "groups" | "narrowTo" | "showMore">): ReactElement {
+}: Search & { query: string }): ReactElement {
   const scrollReset = useScrollReset(`${scope}/${query}`)
 
   function renderLine({ item }: { item: Line }): ReactElement {

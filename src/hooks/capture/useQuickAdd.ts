@@ -14,7 +14,7 @@ import {
   type Entry,
   type Picks,
 } from "@/lib/capture/entry"
-import { describeKind } from "@/lib/capture/kinds"
+import { describeSaved } from "@/lib/capture/kinds"
 import { saveEntry } from "@/lib/capture/save"
 import { newId } from "@/lib/ids"
 
@@ -51,9 +51,8 @@ export function useQuickAdd(afterSave: () => void): QuickAdd {
   const saveThen = useSingleRun(async (next: (id: string | null) => void) => {
     if (!entry) return
     const id = newId()
-    const { label, module } = describeKind(entry)
     const isSaved = await attempt(
-      () => store.commit(saveEntry(id, entry), { undo: `${label} added to ${module}` }),
+      () => store.commit(saveEntry(id, entry), { undo: describeSaved(entry) }),
       "Couldn’t save. Check that the phone has free space, then try again."
     )
     if (isSaved) {

@@ -15,12 +15,19 @@ export const captureKinds = {
   { label: string; module: string; collection: CollectionName }
 >
 
+type Reading = Pick<Capture, "kind" | "direction">
 type Module = (typeof captureKinds)[CaptureKind]["module"]
 
 /** The same for a reading, in which a reminder with an amount is a bill. */
-export function describeKind({ kind, direction }: Pick<Capture, "kind" | "direction">): {
+export function describeKind({ kind, direction }: Reading): {
   label: string
   module: Module
 } {
   return direction ? { label: billWords[direction].name, module: "Finance" } : captureKinds[kind]
+}
+
+/** "Added to Tasks", "Bill added to Finance". */
+export function describeSaved(reading: Reading): string {
+  const { label, module } = describeKind(reading)
+  return module.startsWith(label) ? `Added to ${module}` : `${label} added to ${module}`
 }

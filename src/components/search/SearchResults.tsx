@@ -1,0 +1,51 @@
+import SearchIcon from "lucide-react-native/icons/search"
+import SearchX from "lucide-react-native/icons/search-x"
+import type { ReactElement } from "react"
+import { ActivityIndicator } from "react-native"
+
+import { EmptyState } from "@/components/ui/EmptyState"
+import { Scroll } from "@/components/ui/Scroll"
+import { useSearch } from "@/hooks/search/useSearch"
+import { useColors } from "@/hooks/useColors"
+
+import { GroupChips } from "./GroupChips"
+import { ResultList } from "./ResultList"
+
+export function SearchResults({ query }: { query: string }): ReactElement {
+  const search = useSearch(query)
+  if (search.groups.length === 0) {
+    return (
+      <Scroll>
+        <NoResults query={query} isReady={search.isReady} />
+      </Scroll>
+    )
+  }
+  return (
+    <>
+      <GroupChips {...search} />
+      <ResultList {...search} query={query} />
+    </>
+  )
+}
+
+function NoResults({ query, isReady }: { query: string; isReady: boolean }): ReactElement {
+  const colors = useColors()
+  if (query.trim() === "") {
+    return (
+      <EmptyState
+        icon={SearchIcon}
+        title="Find anything"
+        message="Notes, tasks, reminders, documents, transactions and calculators. Type a word or an amount."
+      />
+    )
+  }
+  if (!isReady)
+    return <ActivityIndicator aria-label="Searching" color={colors["blue-ink"]} className="py-12" />
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="Nothing matches"
+      message="Try other words. Trash and the text of locked notes aren’t searched."
+    />
+  )
+}
