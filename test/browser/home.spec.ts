@@ -4,6 +4,9 @@ import { expect, test } from "../support/browser"
 
 test("a fresh install welcomes its owner until the first item", async ({ app, page }) => {
   await expect(page.getByRole("heading")).toHaveText([/March 10/, "Welcome to Pocketfold"])
+  await app.pick("Restore", { name: "a.json", mimeType: "text/plain", buffer: Buffer.from("%PDF") })
+  await expect(app.text("isn’t a Pocketfold backup")).toBeVisible()
+  await app.tap("OK")
   await app.tap("Change")
   await app.field("Search countries or currencies").fill("INR")
   await app.tap(/^India/)
@@ -12,6 +15,8 @@ test("a fresh install welcomes its owner until the first item", async ({ app, pa
   await app.tap("Add")
   await expect(app.button(/March balance.*-₹45.00/)).toBeVisible()
   await expect(page.getByRole("heading")).toHaveText([/10 March/])
+  await app.run("setClock", "2027-03-20T10:00")
+  await expect(app.button("Back up now")).toBeVisible()
 })
 
 test("Home shows a few of today’s tasks, due bills and three reminders", async ({ app, page }) => {

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { useRestore } from "@/components/backup/useRestore"
 import { Button } from "@/components/ui/Button"
 import { Card } from "@/components/ui/Card"
 import { Logo } from "@/components/ui/Logo"
@@ -11,6 +12,7 @@ import { useCountry } from "@/hooks/useRegion"
 
 export function WelcomeCard(): ReactElement {
   const navigation = useNavigation()
+  const restore = useRestore()
   const { name, currency, symbol } = useCountry()
   return (
     <Card className="p-0">
@@ -36,9 +38,7 @@ export function WelcomeCard(): ReactElement {
         title="Have a backup?"
         detail="Bring everything back"
         className="border-b-0"
-        control={
-          <Button variant="ghost" label="Restore" onPress={() => navigation.navigate("Settings")} />
-        }
+        control={<Button variant="ghost" label="Restore" onPress={restore} />}
       />
     </Card>
   )

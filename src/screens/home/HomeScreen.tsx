@@ -4,6 +4,7 @@ import Search from "lucide-react-native/icons/search"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { BackupPrompt } from "@/components/backup/BackupPrompt"
 import { DueBills } from "@/components/bills/DueBills"
 import { QuickAddField } from "@/components/capture/QuickAddField"
 import { MoneyCard } from "@/components/finance/MoneyCard"
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactElement {
             ))}
           </TileGrid>
           {isNew ? <WelcomeCard /> : <MoneyCard />}
+          <BackupPrompt />
         </View>
         <TodayTasks />
         <DueBills />
