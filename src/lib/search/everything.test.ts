@@ -78,3 +78,10 @@ it("finds old records that the recent ones lack, and no words of two records as 
   expect(search("tea", 700)[0].at(-1)).toBe("old")
   expect(search("green black")).toEqual([])
 })
+
+it("previews the matching line without its Markdown", () => {
+  const body = "# List\n- [x] Buy **oat** milk\n- [ ] [Recipe](https://example.com/dal)"
+  const note = newNote(on(1), { title: "Shop", body })
+  expect(previewNote(note, ["milk"]).preview).toBe("Buy oat milk · Recipe")
+  expect(previewNote(note, ["dal"]).preview).toContain("/dal")
+})

@@ -69,11 +69,16 @@ export function highlight(text: string, terms: readonly string[]): Run[] {
   return runs
 }
 
+/** Where in the text the earliest match starts. */
+export function firstMatch(passage: Passage, terms: readonly string[]): number | undefined {
+  const places = terms.map(term => passage.folded.indexOf(term)).filter(place => place >= 0)
+  return places.length > 0 ? letterAt(passage, Math.min(...places))[0] : undefined
+}
+
 /** A line's worth of the text, starting shortly before its first match. */
 export function excerpt(passage: Passage, terms: readonly string[]): string {
-  const { text, folded } = passage
-  const places = terms.map(term => folded.indexOf(term)).filter(place => place >= 0)
-  const at = places.length > 0 ? letterAt(passage, Math.min(...places))[0] : 0
+  const { text } = passage
+  const at = firstMatch(passage, terms) ?? 0
   const before = text.slice(0, at).trimStart()
   // The lead-in starts at a word where there is one, and otherwise at a whole letter.
   const leadIn =
