@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs"
 
+import { DAY_MS } from "@/lib/dates/days"
 import { newNote } from "@/lib/notes/actions"
 
 import { BACKUP_PASSWORD } from "../../dev/secrets"
@@ -124,6 +125,20 @@ test("unreadable data can be restored over, or erased, by the phone's owner", as
   await app.tap("Erase everything")
   await expect(app.button("Menu")).toBeVisible()
   expect(await app.stored("notes")).toEqual([])
+})
+
+test("Home prompts after a week, until it is put off or a backup is made", async ({ app }) => {
+  const prompt = app.text("Keep a copy somewhere safe")
+  await app.seed({ notes })
+  await expect(prompt).toBeHidden()
+  await app.run("moveClock", 7 * DAY_MS)
+  await app.tap("Not now")
+  await expect(prompt).toBeHidden()
+  await app.run("moveClock", 30 * DAY_MS)
+  await makePlainBackup(app)
+  await app.tap("I’ve sent it")
+  await expect(app.button("Menu")).toBeVisible()
+  await expect(app.button("Back up now")).toBeHidden()
 })
 
 test("a backup says what it lacks, and counts only once it has left", async ({ app }) => {

@@ -8,7 +8,7 @@ import { useNow } from "@/hooks/useNow"
 import { useRecords } from "@/hooks/useRecords"
 import { isBackupDue, putOffBackup } from "@/lib/backup/status"
 
-import { useBackUp } from "./useBackUp"
+import { BackUpButton } from "./BackUpButton"
 
 export function BackupPrompt(): ReactElement | null {
   const now = useNow()
@@ -17,7 +17,6 @@ export function BackupPrompt(): ReactElement | null {
 
 function DuePrompt(): ReactElement {
   const commit = useCommit()
-  const backUp = useBackUp()
   const hasBackup = useRecords(({ settings }) => settings.lastBackupAt !== null)
   return (
     <Banner
@@ -30,7 +29,7 @@ function DuePrompt(): ReactElement {
           : "Everything here is only on this phone."
       }
     >
-      <Button variant="ghost" label="Back up now" onPress={backUp} />
+      <BackUpButton variant="ghost" />
       <Button
         variant="ghost"
         label="Not now"

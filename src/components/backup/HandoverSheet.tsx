@@ -4,6 +4,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check"
 import type { ReactElement } from "react"
 
 import { SheetBody } from "@/components/sheets/SheetBody"
+import { withSpinner } from "@/components/sheets/withProgress"
 import { Button } from "@/components/ui/Button"
 import { DetailsTable } from "@/components/ui/DetailsTable"
 import { RaisedButton } from "@/components/ui/RaisedButton"
@@ -32,7 +33,9 @@ export function HandoverSheet({ backup, onClose }: Props): ReactElement {
     if (await commit(noteBackup(store, backup), { upkeep: true })) onClose()
   }
   const share = useSingleRun(() => handover.share(backup.file))
-  const save = useSingleRun(async () => (await handover.save(backup.file)) && finish())
+  const save = useSingleRun(async () => {
+    if (await withSpinner("Saving the backup", () => handover.save(backup.file))) await finish()
+  })
 
   return (
     <SheetBody

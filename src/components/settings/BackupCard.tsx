@@ -3,9 +3,8 @@ import ShieldCheck from "lucide-react-native/icons/shield-check"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { useBackUp } from "@/components/backup/useBackUp"
+import { BackUpButton } from "@/components/backup/BackUpButton"
 import { useRestore } from "@/components/backup/useRestore"
-import { Button } from "@/components/ui/Button"
 import { IconBadge } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { useRecords } from "@/hooks/useRecords"
@@ -15,7 +14,6 @@ import { LinkRow } from "./LinkRow"
 import { SettingsCard } from "./SettingsCard"
 
 export function BackupCard(): ReactElement {
-  const backUp = useBackUp()
   const restore = useRestore()
   const format = useDateFormat()
   const { lastBackupAt, changedSince } = useRecords(records => records.settings)
@@ -40,7 +38,7 @@ export function BackupCard(): ReactElement {
           Nothing goes to a cloud. A backup is one file with everything in it, and the way to move
           to a new phone.
         </Text>
-        <Button variant="tinted" label="Back up now" onPress={backUp} />
+        <BackUpButton variant="tinted" />
       </View>
       <LinkRow title="Restore a backup" onPress={restore} />
     </SettingsCard>
