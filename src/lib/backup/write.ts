@@ -93,7 +93,7 @@ async function printPieces(
 ): Promise<string[]> {
   const digests: string[] = []
   await inChunks(source, PIECE_BYTES, async (piece, isLast) => {
-    const text = `${digests.length === 0 ? "[" : ","}\n"${codec.toBase64(piece)}"${isLast ? "]" : ""}`
+    const text = `${digests.length === 0 ? "[" : ","}\n"${codec.encodeBase64(piece)}"${isLast ? "]" : ""}`
     const [digest] = await Promise.all([cryptography.sha256(piece), print(text)])
     digests.push(toHex(digest))
   })

@@ -1,8 +1,8 @@
 /** Conversions for data by the gigabyte, which a phone's JavaScript engine is too slow for. */
 export interface Codec {
-  toBase64(bytes: Uint8Array): string
+  encodeBase64(bytes: Uint8Array): string
   /** Throws unless the text is base64. */
-  fromBase64(text: string): Uint8Array
+  decodeBase64(text: string): Uint8Array
   /** One character for each byte. */
   toLatin1(bytes: Uint8Array): string
 }

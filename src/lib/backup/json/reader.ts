@@ -42,7 +42,7 @@ export class JsonReader {
     const base64 = quoted.includes("\\") ? String(this.parseUpTo(end)[0]) : quoted
     this.at = end
     try {
-      return this.codec.fromBase64(base64)
+      return this.codec.decodeBase64(base64)
     } catch {
       throw new Refusal("damaged")
     }
