@@ -31,6 +31,18 @@ test("a locked note opens only with the PIN", { tag: "@check-3" }, async ({ app,
   await expect(app.heading("This note is locked")).toBeVisible()
 })
 
+test("locking an open note takes its preview out of the list beneath", async ({ app, page }) => {
+  await app.loadSample()
+  await app.openFromMenu("Notes")
+  await app.tap(/^Gift ideas/)
+  const row = page.locator("button", { hasText: "pour-over kettle" })
+  await expect(row).toHaveCount(1)
+  await app.tap("Note options")
+  await app.tap("Lock")
+  await app.enterPin()
+  await expect(row).toHaveCount(0)
+})
+
 test("a minute away hides an open note and keeps its edit", async ({ app, page }) => {
   await app.loadSample()
   await app.tap("Notes")

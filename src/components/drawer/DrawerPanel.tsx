@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import House from "lucide-react-native/icons/house"
 import Settings from "lucide-react-native/icons/settings"
 import SquarePen from "lucide-react-native/icons/square-pen"
+import Trash from "lucide-react-native/icons/trash"
 import type { ReactElement } from "react"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -51,6 +52,13 @@ export function DrawerPanel({ routeName }: { routeName: string }): ReactElement 
             onPress={() => openModule(name)}
           />
         ))}
+        <DrawerRow
+          label="Trash"
+          icon={Trash}
+          hue="slate"
+          isCurrent={routeName === "Trash"}
+          onPress={() => navigation.navigate("Trash", undefined, { pop: true })}
+        />
         <DrawerFolders />
       </ScrollView>
       <View className="flex-row gap-2 p-3">

@@ -4,6 +4,7 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical"
 import FolderPen from "lucide-react-native/icons/folder-pen"
 import FolderPlus from "lucide-react-native/icons/folder-plus"
 import FolderX from "lucide-react-native/icons/folder-x"
+import Trash from "lucide-react-native/icons/trash"
 import type { ReactElement } from "react"
 
 import { useFolderActions } from "@/components/folders/useFolderActions"
@@ -23,6 +24,7 @@ export function NotesMenuButton({ folder }: { folder?: Folder }): ReactElement {
       icon: ArrowDownUp,
       onPress: () => navigation.navigate("NoteTransfer"),
     },
+    { label: "Trash", icon: Trash, onPress: () => navigation.navigate("Trash") },
     !!folder && {
       label: "Delete folder",
       icon: FolderX,

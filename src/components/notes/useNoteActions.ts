@@ -22,6 +22,7 @@ import { setNoteLocked, unsealBody } from "@/lib/notes/locking"
 import { asSharedText, summariseNote } from "@/lib/notes/summary"
 import type { Note } from "@/lib/records/schemas/note"
 import type { Key } from "@/lib/sealing/keys"
+import { TRASH_DAYS } from "@/lib/trash/mark"
 
 /** The editor that a menu was opened from. */
 interface Editor {
@@ -87,12 +88,12 @@ export function useNoteActions(): NoteActions {
     onPress: async () => {
       const isSure = await askToConfirm({
         title: "Delete this note?",
-        message: summariseNote(note).heading,
+        message: `“${summariseNote(note).heading}” stays in Trash for ${TRASH_DAYS} days.`,
         confirmLabel: "Delete",
         isDestructive: true,
       })
       if (!isSure || (note.locked && !(await keyFor("Delete this note", editor)))) return
-      if (await commit(deleteNote(note.id), { undo: "Note deleted" })) editor?.leave()
+      if (await commit(deleteNote(note.id), { undo: "Moved to Trash" })) editor?.leave()
     },
   })
 

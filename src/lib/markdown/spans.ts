@@ -19,6 +19,7 @@ export interface Span extends Look {
   text: string
 }
 
+const TRAITS = ["isBold", "isItalic", "isStruck", "isCode", "href"] as const
 const LOOKS = { strong: { isBold: true }, em: { isItalic: true }, del: { isStruck: true } }
 
 /** The styled runs of each line of a passage. An image is only ever a link to its address. */
@@ -28,7 +29,10 @@ export function readSpans(passage: string): Span[][] {
   function add(text: string, look: Look): void {
     text.split("\n").forEach((part, index) => {
       if (index > 0) lines.push([])
-      if (part) lines[lines.length - 1].push({ ...look, text: part })
+      const spans = lines[lines.length - 1]
+      const last = spans.at(-1)
+      if (last && TRAITS.every(trait => last[trait] === look[trait])) last.text += part
+      else if (part) spans.push({ ...look, text: part })
     })
   }
 

@@ -1,7 +1,7 @@
 import { compareText } from "@/lib/lists"
 import type { Note } from "@/lib/records/schemas/note"
 import type { Table } from "@/lib/records/table"
-import { cached, sortedView } from "@/lib/records/views"
+import { cached, perPage, sortedView } from "@/lib/records/views"
 import { createTableSearch } from "@/lib/search/tableSearch"
 
 export const noteSearch = createTableSearch<Note>(note =>
@@ -14,6 +14,12 @@ const inOrder = sortedView<Note>(
     compareText(b.updatedAt, a.updatedAt) ||
     compareText(a.id, b.id)
 )
+
+const lockedPerPage = perPage((notes: readonly Note[]) => notes.filter(note => note.locked).length)
+
+export function lockedCount(notes: Table<Note>): number {
+  return lockedPerPage(notes).reduce((sum, count) => sum + count, 0)
+}
 
 const outsideTrash = cached((notes: Table<Note>) => inOrder(notes).filter(note => !note.trash))
 

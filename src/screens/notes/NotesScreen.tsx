@@ -14,6 +14,7 @@ import { modules } from "@/components/shell/modules"
 import { IconButton } from "@/components/ui/IconButton"
 import { List } from "@/components/ui/List"
 import { Screen } from "@/components/ui/Screen"
+import { useListedNotes } from "@/hooks/notes/useListedNotes"
 import { useRecords } from "@/hooks/useRecords"
 import { newId } from "@/lib/ids"
 import { listNotes, noteSearch } from "@/lib/notes/list"
@@ -23,7 +24,7 @@ type Props = StaticScreenProps<{ folderId?: string } | undefined>
 export function NotesScreen({ route }: Props): ReactElement {
   const navigation = useNavigation()
   const actions = useNoteActions()
-  const notes = useRecords(records => records.notes)
+  const notes = useListedNotes()
   const folder = useRecords(({ folders }) => folders.get(route.params?.folderId))
   const folderId = folder?.id
   const [query, setQuery] = useState("")

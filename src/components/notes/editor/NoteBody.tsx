@@ -40,6 +40,7 @@ export function NoteBody({
   asChecklist,
 }: Props): ReactElement {
   const input = useBodyInput(draft, body)
+  const { select } = input
   const addTask = useLineTask(noteId, draft)
   const [isReading, setIsReading] = useState(() => asChecklist || looksFormatted(body))
   const [wantsKeyboard, setWantsKeyboard] = useState(isNew)
@@ -51,7 +52,7 @@ export function NoteBody({
 
   function editAt(caret: number): void {
     if (!draft.addItem()) return
-    input.select(caretAt(Math.min(caret, draft.state.getState().text?.body.length ?? 0)))
+    select(caretAt(Math.min(caret, draft.state.getState().text?.body.length ?? 0)))
     setWantsKeyboard(true)
     setIsReading(false)
   }
@@ -59,7 +60,7 @@ export function NoteBody({
   function step(direction: Direction): void {
     if (!isReading) fieldRef.current?.focus()
     const changed = draft.step(direction)
-    if (changed) input.select(changed)
+    if (changed) select(changed)
   }
 
   async function makeTask(): Promise<void> {

@@ -53,9 +53,11 @@ export function ReadingView({
     hasJustAdded.current = false
   }, [lastItem])
 
+  // Read when needed, so that a tick draws its own row again and no other.
+  const latestBody = (): string => draft.state.getState().text?.body ?? ""
+
   function tick(boxAt: number, ticked: boolean): void {
-    const { text } = draft.state.getState()
-    if (text) draft.edit({ body: setTicked(text.body, boxAt, ticked) })
+    draft.edit({ body: setTicked(latestBody(), boxAt, ticked) })
   }
 
   const openMenu = (row: Row): Promise<void> =>
@@ -63,7 +65,7 @@ export function ReadingView({
       spans: spansOf(row),
       isSecret,
       onAddTask,
-      onEdit: () => onEdit(endOfRow(body, rows, row)),
+      onEdit: () => onEdit(endOfRow(latestBody(), rows, row)),
     })
 
   return (
@@ -86,7 +88,7 @@ export function ReadingView({
             <EmptyState
               icon={ListTodo}
               title="A new checklist"
-              message="Add the first item below, then the next."
+              message="Add its first item below."
             />
           ) : (
             <EmptyState

@@ -10,6 +10,8 @@ import { askForDate } from "@/components/sheets/askForDate"
 import { SheetBody } from "@/components/sheets/SheetBody"
 import { Button } from "@/components/ui/Button"
 import { Chip, ChipRow } from "@/components/ui/Chip"
+import { Icon } from "@/components/ui/Icon"
+import { Row } from "@/components/ui/Row"
 import { useCopy } from "@/hooks/calculators/useCopy"
 import type { AddLineTask } from "@/hooks/notes/useLineTask"
 import { openSheet, type CloseSheet } from "@/hooks/sheets"
@@ -25,6 +27,8 @@ interface Line {
   /** Left out where lines can't become tasks. */
   onAddTask?: AddLineTask
 }
+
+const ITEM = "justify-start gap-3"
 
 type Choice = () => unknown
 
@@ -79,23 +83,28 @@ function LineMenu({
         </Field>
       )}
       <View className="gap-2">
-        {[
-          ...linksIn(spans).map(address => ({
-            label: `Open ${address}`,
-            icon: ExternalLink,
-            run: () => open(address),
-          })),
-          { label: "Edit this line", icon: Pencil, run: onEdit },
-          { label: "Copy", icon: Copy, run: () => copy(words) },
-        ].map(({ label, icon, run }) => (
-          <Button
-            key={label}
-            label={label}
-            icon={icon}
-            className="justify-start gap-3"
-            onPress={() => close(run)}
+        {linksIn(spans).map(address => (
+          <Row
+            key={address}
+            title="Open link"
+            detail={address}
+            leading={<Icon icon={ExternalLink} size={18} />}
+            className="overflow-hidden rounded-[14px] border"
+            onPress={() => close(() => open(address))}
           />
         ))}
+        <Button
+          label="Edit this line"
+          icon={Pencil}
+          className={ITEM}
+          onPress={() => close(onEdit)}
+        />
+        <Button
+          label="Copy"
+          icon={Copy}
+          className={ITEM}
+          onPress={() => close(() => copy(words))}
+        />
       </View>
     </SheetBody>
   )
