@@ -5,9 +5,9 @@ import { Button } from "@/components/ui/Button"
 import { Row } from "@/components/ui/Row"
 import { SectionHeading } from "@/components/ui/SectionHeading"
 import { Text } from "@/components/ui/Text"
-import { useCopy } from "@/hooks/calculators/useCopy"
+import { useCopy } from "@/hooks/useCopy"
 import { useDateFormat } from "@/hooks/useRegion"
-import { describeWait, weekdayName } from "@/lib/calculators/calendar"
+import { describeWait, weekdayName } from "@/lib/dates/calendar"
 import type { PayDate } from "@/lib/calculators/salaryDate"
 
 export function PayDateList({ dates }: { dates: PayDate[] }): ReactElement {

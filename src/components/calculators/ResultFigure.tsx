@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from "react-native"
 import { classes } from "@/components/ui/classes"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
-import { useCopy } from "@/hooks/calculators/useCopy"
+import { useCopy } from "@/hooks/useCopy"
 import { useHue } from "@/hooks/useColors"
 import type { Headline } from "@/lib/calculators/outcome"
 

@@ -9,7 +9,7 @@ import { totalsOf } from "@/lib/finance/totals"
 import type { Transaction } from "@/lib/records/schemas/finance"
 
 import { TransactionRow } from "./TransactionRow"
-import { useScrollReset } from "./useScrollReset"
+import { useScrollReset } from "@/hooks/useScrollReset"
 
 interface Props {
   entries: readonly Transaction[]

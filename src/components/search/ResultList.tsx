@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { Keyboard } from "react-native"
 
-import { useScrollReset } from "@/components/finance/useScrollReset"
+import { useScrollReset } from "@/hooks/useScrollReset"
 import { Button } from "@/components/ui/Button"
 import { List } from "@/components/ui/List"
 import { SectionHeading } from "@/components/ui/SectionHeading"

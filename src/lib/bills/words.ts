@@ -1,4 +1,4 @@
-import { daysBetween } from "@/lib/calculators/calendar"
+import { daysBetween } from "@/lib/dates/calendar"
 import type { DateFormat } from "@/lib/dates/format"
 
 export const billWords = {

@@ -9,7 +9,7 @@ import { formatNumber } from "@/lib/money/format"
 import { dayField } from "@/lib/records/schemas/fields"
 import { countOf } from "@/lib/text"
 
-import { dateInMonth, daysBetween } from "./calendar"
+import { dateInMonth, daysBetween } from "@/lib/dates/calendar"
 import type { Outcome } from "./outcome"
 
 function partsOf(day: string): number[] {

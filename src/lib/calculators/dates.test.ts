@@ -6,7 +6,7 @@ import { createDateFormat } from "@/lib/dates/format"
 import { countryOf } from "@/lib/money/country"
 
 import { ageBetween, ageSchema } from "./age"
-import { weekdayName } from "./calendar"
+import { weekdayName } from "@/lib/dates/calendar"
 import { nextPayDates } from "./salaryDate"
 
 test.each([

@@ -5,7 +5,7 @@ import type { DateFormat } from "@/lib/dates/format"
 import { parsedText } from "@/lib/forms"
 import type { Country } from "@/lib/money/country"
 
-import { dateInMonth, daysBetween, weekdayOf } from "./calendar"
+import { dateInMonth, daysBetween, weekdayOf } from "@/lib/dates/calendar"
 import { numberIn } from "./inputs"
 import type { Outcome } from "./outcome"
 

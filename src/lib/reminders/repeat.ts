@@ -1,6 +1,6 @@
 import dayjs from "dayjs"
 
-import { daysBetween } from "@/lib/calculators/calendar"
+import { daysBetween } from "@/lib/dates/calendar"
 import { DAY_MS, instantAt, splitWallClock } from "@/lib/dates/days"
 
 export const repeats = ["none", "daily", "weekly", "monthly", "yearly"] as const

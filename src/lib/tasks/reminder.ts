@@ -1,4 +1,4 @@
-import { daysBetween } from "@/lib/calculators/calendar"
+import { daysBetween } from "@/lib/dates/calendar"
 import { addDays, instantAt, MINUTE_MS, splitWallClock, wallClockOf } from "@/lib/dates/days"
 import type { DateFormat } from "@/lib/dates/format"
 import { newId } from "@/lib/ids"

@@ -1,4 +1,4 @@
-import { daysBetween } from "@/lib/calculators/calendar"
+import { daysBetween } from "@/lib/dates/calendar"
 import { addDays, dayOf, instantAt, splitWallClock } from "@/lib/dates/days"
 import { newId } from "@/lib/ids"
 import type { Task } from "@/lib/records/schemas/task"

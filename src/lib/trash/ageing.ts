@@ -1,4 +1,4 @@
-import { daysBetween } from "@/lib/calculators/calendar"
+import { daysBetween } from "@/lib/dates/calendar"
 import { DAY_MS, dayOf, MINUTE_MS } from "@/lib/dates/days"
 import { remove, update, type Action } from "@/lib/records/changes"
 import type { TrashMark } from "@/lib/records/schemas/trash"

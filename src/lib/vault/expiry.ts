@@ -1,6 +1,6 @@
 import dayjs from "dayjs"
 
-import { daysBetween, describeWait } from "@/lib/calculators/calendar"
+import { daysBetween, describeWait } from "@/lib/dates/calendar"
 import { dayOf } from "@/lib/dates/days"
 import type { DateFormat } from "@/lib/dates/format"
 import { hasPassed, MORNING, suggestedTime } from "@/lib/reminders/timing"

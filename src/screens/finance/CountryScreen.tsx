@@ -5,7 +5,7 @@ import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 
 import { CountryRow } from "@/components/finance/CountryRow"
-import { useScrollReset } from "@/components/finance/useScrollReset"
+import { useScrollReset } from "@/hooks/useScrollReset"
 import { SearchBox } from "@/components/form/SearchBox"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Icon } from "@/components/ui/Icon"

@@ -3,7 +3,7 @@ import ListTodo from "lucide-react-native/icons/list-todo"
 import Plus from "lucide-react-native/icons/plus"
 import { useDeferredValue, useEffect, useState, type ReactElement } from "react"
 
-import { useScrollReset } from "@/components/finance/useScrollReset"
+import { useScrollReset } from "@/hooks/useScrollReset"
 import { FolderFilter } from "@/components/folders/FolderFilter"
 import { SearchBox } from "@/components/form/SearchBox"
 import { NoNotes } from "@/components/notes/NoNotes"
