@@ -37,6 +37,12 @@ async function register(): Promise<void> {
   isRegistered = true
 }
 
+/** Android lets the owner switch the channel off while the app's permission stays granted. */
+async function isChannelOff(): Promise<boolean> {
+  const channel = isAndroid ? await Notifications.getNotificationChannelAsync(CHANNEL) : null
+  return channel?.importance === Notifications.AndroidImportance.NONE
+}
+
 const reminderScheduler: ReminderScheduler = {
   async schedule(title, fireAt, repeat, details) {
     if ((await reminderScheduler.permission()) === "denied") return null
@@ -53,7 +59,8 @@ const reminderScheduler: ReminderScheduler = {
   async permission() {
     // On Android only `status`, not `granted`, tells whether notifications are switched on.
     const { status } = await Notifications.getPermissionsAsync()
-    return status === Notifications.PermissionStatus.GRANTED ? "granted" : "denied"
+    const isGranted = status === Notifications.PermissionStatus.GRANTED
+    return isGranted && !(await isChannelOff()) ? "granted" : "denied"
   },
 }
 

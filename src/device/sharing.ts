@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard"
-import { Directory } from "expo-file-system"
+import { Directory, type File } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
 import { Share } from "react-native"
 
@@ -9,6 +9,35 @@ import type { Sharing } from "@/lib/services/sharing"
 import { fileAt } from "./files"
 
 const CANCEL_CODES = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"]
+
+// iOS lists accented letters in their decomposed form.
+const nameOf = (entry: Directory | File): string => entry.name.normalize()
+
+async function copyInto(folder: Directory, source: File, name: string): Promise<string> {
+  const taken = new Set(folder.list().map(entry => nameOf(entry).toLowerCase()))
+  // A copy into a picked folder takes the name of its source.
+  function nameSource(newName: string): void {
+    if (nameOf(source) !== newName) source.rename(newName)
+  }
+  for (;;) {
+    const freeName = freeFileName(name, taken)
+    nameSource(freeName)
+    try {
+      await source.copy(folder)
+      return freeName
+    } catch (error) {
+      if ((error as { code?: string }).code !== "ERR_DESTINATION_ALREADY_EXISTS") {
+        const partialCopy = folder.list().find(entry => nameOf(entry) === freeName)
+        partialCopy?.delete()
+        throw error
+      }
+      // Some Android folders list ids instead of names, so only the copy finds a name taken.
+      taken.add(freeName.toLowerCase())
+    } finally {
+      nameSource(name)
+    }
+  }
+}
 
 export const sharing: Sharing = {
   async copyText(text) {
@@ -24,25 +53,6 @@ export const sharing: Sharing = {
       if (CANCEL_CODES.includes(error?.code)) return null
       throw error
     })
-    if (!folder) return null
-    const freeName = freeFileName(
-      name,
-      new Set(folder.list().map(entry => entry.name.toLowerCase()))
-    )
-    // A copy into a picked folder takes the name of its source.
-    const source = fileAt(path)
-    if (freeName !== name) source.rename(freeName)
-    try {
-      await source.copy(folder)
-    } catch (error) {
-      folder
-        .list()
-        .find(entry => entry.name === freeName)
-        ?.delete()
-      throw error
-    } finally {
-      if (freeName !== name) source.rename(name)
-    }
-    return freeName
+    return folder && copyInto(folder, fileAt(path), name.normalize())
   },
 }

@@ -21,6 +21,7 @@ export interface ReminderScheduler {
     details?: Omit<PendingNotification, "title">
   ): Promise<string | null>
   cancel(id: string): Promise<void>
+  /** Also denied while Android's channel for reminders is switched off. */
   permission(): Promise<"granted" | "denied">
 }
 
