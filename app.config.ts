@@ -2,9 +2,10 @@ import type { ExpoConfig } from "expo/config"
 import { withEntitlementsPlist } from "expo/config-plugins"
 
 import { version } from "./package.json"
+import mavenPermissions from "./plugins/mavenPermissions.json"
 
-// Only a development build, which loads its code from the bundler, may use the network.
-const isDevelopment = process.env.APP_VARIANT === "development"
+// The stores want a number that rises with every upload: 1.2.3 is 1002003.
+const buildNumber = version.split(".").reduce((number, part) => number * 1000 + Number(part), 0)
 
 const faceIDPermission = "Pocketfold uses Face ID to unlock the app."
 
@@ -12,13 +13,9 @@ const faceIDPermission = "Pocketfold uses Face ID to unlock the app."
 const unusedPermissions = [
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.READ_MEDIA_IMAGES",
-  "com.google.android.c2dm.permission.RECEIVE",
-  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
-]
-const developmentPermissions = [
-  "android.permission.INTERNET",
-  "android.permission.ACCESS_NETWORK_STATE",
-  "android.permission.SYSTEM_ALERT_WINDOW",
+  ...mavenPermissions["com.android.installreferrer:installreferrer"],
+  ...mavenPermissions["com.google.firebase:firebase-messaging"],
+  ...mavenPermissions["me.leolin:ShortcutBadger"],
 ]
 
 const config: ExpoConfig = {
@@ -28,12 +25,17 @@ const config: ExpoConfig = {
   platforms: ["android", "ios"],
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: "app.pocketfold", supportsTablet: true },
+  ios: {
+    bundleIdentifier: "app.pocketfold",
+    buildNumber: String(buildNumber),
+    supportsTablet: true,
+  },
   android: {
     package: "app.pocketfold",
+    versionCode: buildNumber,
     allowBackup: false,
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
-    blockedPermissions: [...unusedPermissions, ...(isDevelopment ? [] : developmentPermissions)],
+    blockedPermissions: unusedPermissions,
     adaptiveIcon: {
       foregroundImage: "./assets/icon-foreground.png",
       monochromeImage: "./assets/icon-monochrome.png",
@@ -52,9 +54,10 @@ const config: ExpoConfig = {
       },
     ],
     ["expo-local-authentication", { faceIDPermission }],
-    "expo-localization",
+    // The app is in English, so a phone set to Arabic or Hebrew must not mirror it.
+    ["expo-localization", { supportsRTL: false }],
     ["expo-notifications", { icon: "./assets/icon-notification.png", color: "#2f62dd" }],
-    ["expo-secure-store", { faceIDPermission }],
+    ["expo-secure-store", { faceIDPermission, configureAndroidBackup: false }],
     [
       "expo-splash-screen",
       {
@@ -65,6 +68,8 @@ const config: ExpoConfig = {
       },
     ],
     "react-native-quick-crypto",
+    "./plugins/withDebugNetwork.ts",
+    "./plugins/withoutSystemBackup.ts",
   ],
   experiments: { reactCompiler: true },
 }

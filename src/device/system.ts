@@ -1,3 +1,4 @@
+import { nativeApplicationVersion } from "expo-application"
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics"
 import { getLocales } from "expo-localization"
 import * as SplashScreen from "expo-splash-screen"
@@ -11,8 +12,6 @@ import type {
   Presence,
   System,
 } from "@/lib/services/system"
-
-import { version } from "../../package.json"
 
 const toPresence = (status: AppStateStatus): Presence =>
   status === "background" || status === "inactive" ? status : "active"
@@ -46,7 +45,7 @@ export const haptics: Haptics = {
 export function createSystem(): System {
   void SplashScreen.preventAutoHideAsync()
   return {
-    appVersion: version,
+    appVersion: nativeApplicationVersion ?? "",
     regionCode: () => getLocales()[0].regionCode,
     hideSplash: SplashScreen.hide,
     openSettings: () => Linking.openSettings(),
