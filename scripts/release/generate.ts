@@ -18,8 +18,10 @@ export function generateProjects(folder: string): void {
   expo(folder, "prebuild", "--no-install")
 }
 
+/** As JavaScript, because the source map of bytecode leaves out JSON modules. */
 export function exportBundles(folder: string): void {
-  expo(ROOT, "export", "-p", "android", "-p", "ios", "--source-maps", "--output-dir", folder)
+  const platforms = ["--platform", "android", "--platform", "ios"]
+  expo(ROOT, "export", ...platforms, "--no-bytecode", "--source-maps", "--output-dir", folder)
 }
 
 function autolinking<Answer>(command: string): Answer {
