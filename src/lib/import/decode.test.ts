@@ -24,3 +24,9 @@ test.each(["", "a", "ab"])("long text without ASCII survives after %j", start =>
   const text = start + "明天开会议程".repeat(2000)
   expect(decodeText(Buffer.from(text)) === text).toBe(true)
 })
+
+test("one bad byte in UTF-8 costs one character", () => {
+  const text = PROSE.repeat(20)
+  const bytes = Buffer.concat([Buffer.from(text), Buffer.of(0xff)])
+  expect(decodeText(bytes)).toBe(`${text}\ufffd`)
+})

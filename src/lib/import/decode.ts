@@ -8,23 +8,13 @@ const NOT_UTF8 = /\ufffd|^[^\0]{0,15}\0/
 /** A file's text, in whatever encoding it was saved. chardet is too slow to ask about every note. */
 export function decodeText(bytes: Uint8Array): string {
   const text = legacyHookDecode(bytes)
-  return NOT_UTF8.test(text) ? legacyHookDecode(bytes, encodingOf(sampleOf(bytes))) : text
+  return NOT_UTF8.test(text) ? legacyHookDecode(bytes, encodingOf(bytes)) : text
 }
 
-/** chardet gives flawless UTF-8 with a few accents only 80, which English prose beats as Latin-1. */
-function encodingOf(sample: Uint8Array): string {
-  // 10 is what it gives any encoding when a text is too short to tell.
-  const matches = analyse(sample).filter(it => it.confidence > 10)
-  const best = matches.find(it => it.name === "UTF-8" && it.confidence >= 80) ?? matches[0]
-  return best?.name ?? "windows-1252"
-}
-
-/** chardet is slow on megabytes, so it gets the stretch where plain ASCII ends. */
-function sampleOf(bytes: Uint8Array): Uint8Array {
-  const first = bytes.findIndex(byte => byte > 127)
-  const start = first - (first % SAMPLE_BYTES)
-  let end = start + 2 * SAMPLE_BYTES
-  // Half a character would count against its encoding.
-  while (bytes[end] > 127 && end < start + 4 * SAMPLE_BYTES) end++
-  return bytes.subarray(start, end)
+function encodingOf(bytes: Uint8Array): string {
+  const asciiEnd = bytes.findIndex(byte => byte > 127) & ~1
+  const sample = bytes.subarray(Math.max(0, asciiEnd - SAMPLE_BYTES), asciiEnd + SAMPLE_BYTES)
+  // chardet scores 10 when it can't tell, and ranks Latin-1 over UTF-8 for English with few accents.
+  const names = analyse(sample).flatMap(it => (it.confidence > 10 ? it.name : []))
+  return names.includes("UTF-8") ? "UTF-8" : (names[0] ?? "windows-1252")
 }
