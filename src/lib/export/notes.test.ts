@@ -67,10 +67,11 @@ test("an export imports back the same, and adds nothing to the phone it came fro
     { numRuns: 30 }
   ))
 
-test("locked and deleted notes stay out", async () => {
+test("locked, deleted and wordless notes stay out", async () => {
   const { phone, zip } = await exportFrom([
     { title: "Soup", body: "Leeks" },
     { title: "Diary", body: "c2VhbGVk", locked: true },
+    { title: "" },
     { title: "Old", trash: justTrashed(NOW) },
   ])
   expect(Object.keys(unzipSync(zip))).toEqual(["Soup.md"])

@@ -5,6 +5,7 @@ import { dayOf } from "@/lib/dates/days"
 import { writeOutgoing } from "@/lib/files/outgoing"
 import { MEGABYTE } from "@/lib/files/size"
 import type { WriteBytes } from "@/lib/files/streams"
+import { isBlank } from "@/lib/notes/actions"
 import type { ReportProgress } from "@/lib/progress"
 import type { Records } from "@/lib/records/collections"
 import type { Note } from "@/lib/records/schemas/note"
@@ -19,7 +20,7 @@ type Source = Pick<Records, "notes" | "folders">
 
 /** The notes that an export holds, and how many it leaves out for being locked. */
 export const exportScope = cached((notes: Table<Note>) => {
-  const kept = notes.all().filter(note => !note.trash)
+  const kept = notes.all().filter(note => !note.trash && !isBlank(note))
   const included = kept.filter(note => !note.locked)
   return { included, lockedCount: kept.length - included.length }
 })

@@ -58,6 +58,10 @@ describe("Markdown", () => {
     ["2021-05-01T16:40:05.5+05:30", new Date("2021-05-01T11:10:05.500Z")],
     ["2021-05-01 20:00:00 -0400", new Date("2021-05-02T00:00Z")],
     ["2021-05-01", new Date(2021, 4, 1)],
+    ["28/09/2021 20:57", new Date(2021, 8, 28, 20, 57)],
+    ["09-28-2021 01:23 PM", new Date(2021, 8, 28, 13, 23)],
+    ["Jul 08 2022", new Date(2022, 6, 8)],
+    ["Saturday, May 1st 2021, 4:40:05 pm", new Date(2021, 4, 1, 16, 40, 5)],
     ["1619887200", new Date("2021-05-01T16:40Z")],
   ])("reads the date %s", (written, instant) => {
     expect(read(`---\ncreated: ${written}\n---\nx`).createdAt).toBe(instant.toISOString())
@@ -89,10 +93,29 @@ describe("Markdown", () => {
   test.each([
     ["Trip Rome (1).md", "Trip: Rome?", "Text"],
     ["Untitled.md", "Trip: Rome?", "Text"],
+    ["summer-plans.md", "Trip: Rome?", "Text"],
+    [`Trip Rome ${"0a".repeat(16)}.md`, "Trip: Rome?", "Text"],
+    ["log-2024-05-01.md", "log-2024-05-01", "# Trip: Rome?\n\nText"],
     ["Monday.txt", "Monday", "# Trip: Rome?\n\nText"],
   ])("%s is titled %s", (name, title, body) => {
     expect(read("# Trip: Rome?\n\nText", name)).toMatchObject({ title, body })
   })
+
+  test.each([
+    ["Rome\n====\nText", "Rome"],
+    ["# Rome #\n```\n# a comment\n```", "Rome"],
+    ["# Rome\nText\n# Paris", "plans"],
+  ])("%j in plans.md is titled %s", (text, title) => {
+    expect(read(text, "plans.md").title).toBe(title)
+  })
+
+  test.each(["01/05/2021", "1 May", "May 2021", "yesterday", "1 May 2021 or so"])(
+    "the unsettled date %s ends the body",
+    written => {
+      const note = read(`---\ncreated: ${written}\n---\nx`)
+      expect(note).toMatchObject({ createdAt: null, body: `x\n\ncreated: ${written}` })
+    }
+  )
 
   test("no word is lost, whatever the lines look like", () => {
     const starts = ["", "title: ", "tags: ", "date: ", "pinned: ", "x: ", "- ", "  ", "# ", "x: ["]

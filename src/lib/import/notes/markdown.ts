@@ -7,19 +7,27 @@ import { incomingNote, type IncomingNote } from "./types"
 import { joinParagraphs, withoutMargins, withUnixLineEnds } from "./values"
 
 const NOT_TEXT = /^(%PDF-|\{\\rtf)/
-const OPENING_HEADING = /^# +(\S.*)(?:\n|$)/
+const OPENING_HEADING = /^(?:# +(\S.*)|(\S.*)\n={3,} *)(?:\n|$)/
 const NAMELESS = /^(note|text|untitled|index|readme)\d*$/
+/** Such as "trip-plan". One with a date or number in it says something that a heading may not. */
+const SLUG = /^(?!.*\d\d)[a-z][a-z\d._-]*$/
 
-/** Without what apps drop or add when they name a file after a title. */
-const essenceOf = (name: string): string => fold(name).replace(/\(\d+\)$|[\s!-/:-@[-`{-~]/g, "")
+/** Without what apps drop or add when they name a file after a title, such as Notion's id. */
+const essenceOf = (name: string): string =>
+  fold(name).replace(/\(\d+\)$|[\da-f]{32}$|[\s!-/:-@[-`{-~]/g, "")
 
-/** The file's name is the title, unless the opening heading says the same in full. */
+/** The opening heading is the title, unless the file's name is a title of its own. */
 function withTitle(stem: string, body: string): Pick<IncomingNote, "title" | "body"> {
+  const named = { title: stem.trim(), body }
   const heading = OPENING_HEADING.exec(body)
+  if (!heading) return named
+  const title = (heading[1] ?? heading[2]).trim().replace(/ #+$/, "")
+  const rest = withoutMargins(body.slice(heading[0].length))
   const name = essenceOf(stem)
-  return heading && (NAMELESS.test(name) || essenceOf(heading[1]).includes(name))
-    ? { title: heading[1].trim(), body: withoutMargins(body.slice(heading[0].length)) }
-    : { title: stem.trim(), body }
+  const headsAll = SLUG.test(stem) && !/^# /m.test(rest.replace(/^```[^]*?^```/gm, ""))
+  return headsAll || NAMELESS.test(name) || essenceOf(title).includes(name)
+    ? { title, body: rest }
+    : named
 }
 
 export function readMarkdownNote(stem: string, saved: string): IncomingNote {

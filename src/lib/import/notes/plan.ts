@@ -25,7 +25,7 @@ export interface Plan {
 }
 
 function titleOf(note: IncomingNote): string {
-  // The editor discards a note that has no text.
+  // Its file may be missing, and a note with neither words nor attachments isn't kept.
   if (isBlank(note)) return "Attachment"
   return note.isOwn ? note.title : note.title.replace(/[\r\n]+/g, " ").trim()
 }

@@ -1,3 +1,5 @@
+import { casual, GB } from "chrono-node/en"
+
 import { UserFacingError } from "@/lib/errors"
 
 export function parseJson(text: string): unknown {
@@ -24,11 +26,23 @@ export function fromEpoch(milliseconds: number): string | null {
   return isKnown ? new Date(milliseconds).toISOString() : null
 }
 
-/** A Unix time, or a date that starts with its year. Without a zone it is the phone's local time. */
+/** A full date in any other spelling, if it is the same whether the day or the month comes first. */
+function readSpelledOut(text: string): string | null {
+  const [dayFirst, monthFirst] = [GB, casual].map(parser => {
+    const [found] = parser.parse(text)
+    if (found?.text !== text || found.end || !found.start.isCertain("day")) return null
+    const date = found.start.date()
+    if (!found.start.isCertain("hour")) date.setHours(0)
+    return found.start.isCertain("year") ? fromEpoch(date.getTime()) : null
+  })
+  return dayFirst === monthFirst ? dayFirst : null
+}
+
+/** A Unix time or a written date. Without a zone it is the phone's local time. */
 export function readInstant(text: string): string | null {
   if (/^1\d{9}(\d{3})?$/.test(text)) return fromEpoch(Number(text.padEnd(13, "0")))
   const match = WRITTEN_INSTANT.exec(text.trim())
-  if (!match) return null
+  if (!match) return /^.{0,50}\d{4}.{0,30}$/.test(text) ? readSpelledOut(text.trim()) : null
   const [, year, month, day, hour, minute, second, , , zoneHours, zoneMinutes] = match.map(part =>
     Number(part ?? 0)
   )
