@@ -58,7 +58,7 @@ test("HTML is shown as text and an image is not loaded", async ({ app, page, bas
   const html = `<img src="x" onerror="console.error('ran')">`
   const requests = []
   page.on("request", request => requests.push(request.url()))
-  await openNote(app, `# Page\n${html}\n![Map](${baseURL}/map.png)`)
+  await openNote(app, `# Page\n${html}\n\n![Map](${baseURL}/map.png)`)
   await expect(app.part("note-line")).toHaveText(["Page", html, "Map"])
   expect(requests).not.toContain(`${baseURL}/map.png`)
 })
@@ -84,4 +84,39 @@ test("a line becomes a task that leads back to its note", async ({ app }) => {
   await app.tap(/^Call the plumber/)
   await app.tap("Open the note Plan")
   await expect(app.checkbox("Sweep")).toBeVisible()
+})
+
+test.describe(() => {
+  test.use({ expectedError: /No handler/ })
+  test("a paragraph is one target, whose links open and whose lines become tasks", async ({
+    app,
+    page,
+    baseURL,
+  }) => {
+    await openNote(app, `# Move\nBook the van\nSee the [plan](${baseURL}/plan)\n\nDone\n- Keys`)
+    await expect(app.part("note-line")).toHaveCount(4)
+    for (const target of await app.part("note-line").all())
+      expect((await target.boundingBox()).height).toBeGreaterThanOrEqual(44)
+
+    const opened = []
+    await page.exposeFunction("recordOpened", address => opened.push(address))
+    await page.evaluate(() => void (window.open = window.recordOpened))
+    await app.tap(/^Book the van/)
+    await app.tap(/^Open link/)
+    await expect.poll(() => opened).toEqual([`${baseURL}/plan`])
+
+    await app.tap(/^Book the van/)
+    await app.tap("Today")
+    await app.tap("See the plan")
+    await expect.poll(() => app.stored("tasks")).toMatchObject([{ title: "See the plan" }])
+
+    await page.evaluate(() => {
+      window.open = () => {
+        throw new Error("No handler")
+      }
+    })
+    await app.tap(/^Book the van/)
+    await app.tap(/^Open link/)
+    await expect(app.text("No app on this phone can open that link.")).toBeVisible()
+  })
 })

@@ -1,4 +1,5 @@
 import { newNote } from "@/lib/notes/actions"
+import { justTrashed } from "@/lib/trash/mark"
 
 import { expect, test } from "../support/browser"
 
@@ -132,4 +133,42 @@ test("a note with only an attachment is kept, and goes to Trash when deleted", a
   await app.tap("More")
   await app.tap("Trash")
   await expect(app.text("Untitled")).toBeVisible()
+})
+
+test("Undo closes a note that it sends back to Trash", async ({ app }) => {
+  await app.seed({ notes: [{ ...twoNotes[0], trash: justTrashed(new Date("2027-03-09")) }] })
+  await app.tap("Notes")
+  await app.tap("More")
+  await app.tap("Trash")
+  await app.tap(/^Restore/)
+  await app.tap("Back")
+  await app.tap(/^Older/)
+  await expect(app.field("Note")).toBeVisible()
+  await app.tap("Undo")
+  await expect(app.heading("No notes yet")).toBeVisible()
+})
+
+test("a double tap on New note opens one editor", async ({ app }) => {
+  await app.tap("Notes")
+  await app.button("New note").evaluate(button => [button.click(), button.click()])
+  await expect(app.field("Note")).toBeVisible()
+  await app.tap("Back")
+  await expect(app.heading("No notes yet")).toBeVisible()
+})
+
+test("a task's link returns to the editor that already has its note open", async ({ app }) => {
+  await app.set("notificationPermission", "granted")
+  await app.loadSample()
+  const task = (await app.stored("tasks")).find(({ reminderId, done }) => reminderId && !done)
+  const { fireAt } = (await app.stored("reminders")).find(({ id }) => id === task.reminderId)
+  await app.seed({ notes: twoNotes, tasks: [{ ...task, noteId: twoNotes[0].id }] })
+  await app.openFromMenu("Notes")
+  await app.field("Search notes").fill("Older")
+  await app.tap(/^Older/)
+  await app.field("Note").fill("Typed first")
+  await app.run("setClock", fireAt)
+  await app.systemCard(`Notification: ${task.title}`).getByRole("button", { name: "Open" }).click()
+  await app.tap("Open the note Older")
+  await app.button("Undo edit").press("Enter")
+  await expect(app.field("Note")).toHaveValue("Café au lait")
 })

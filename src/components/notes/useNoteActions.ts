@@ -16,7 +16,7 @@ import { useAttempt } from "@/hooks/useAttempt"
 import { useCommit } from "@/hooks/useCommit"
 import { useDateFormat } from "@/hooks/useRegion"
 import { useServices } from "@/hooks/useServices"
-import { deleteNote, setNotePinned } from "@/lib/notes/actions"
+import { deleteNote, isBlank, setNotePinned } from "@/lib/notes/actions"
 import type { NoteDraft } from "@/lib/notes/draft"
 import { setNoteLocked, unsealBody } from "@/lib/notes/locking"
 import { asSharedText, summariseNote } from "@/lib/notes/summary"
@@ -28,7 +28,6 @@ import { TRASH_DAYS } from "@/lib/trash/mark"
 interface Editor {
   draft: NoteDraft
   attachItem: MenuItem
-  leave(): void
 }
 
 export interface NoteActions {
@@ -93,7 +92,7 @@ export function useNoteActions(): NoteActions {
         isDestructive: true,
       })
       if (!isSure || (note.locked && !(await keyFor("Delete this note", editor)))) return
-      if (await commit(deleteNote(note.id), { undo: "Moved to Trash" })) editor?.leave()
+      await commit(deleteNote(note.id), { undo: "Moved to Trash" })
     },
   })
 
@@ -110,7 +109,7 @@ export function useNoteActions(): NoteActions {
         editor?.attachItem ?? false,
         { label: "Move to a folder", icon: FolderInput, onPress: () => chooseAndMove(note) },
         lockItem(note, editor),
-        shareItem(note, editor),
+        !isBlank(note) && shareItem(note, editor),
         deleteItem(note, editor),
       ],
     })

@@ -2,7 +2,7 @@ import { useState } from "react"
 import type { TextInputChangeEvent, TextInputProps } from "react-native"
 
 import { caretAt, type Edit, type Selection } from "@/lib/markdown/edit"
-import { continueList } from "@/lib/markdown/lines"
+import { continueList, restoreMarker } from "@/lib/markdown/lines"
 import type { NoteDraft } from "@/lib/notes/draft"
 
 export interface BodyInput {
@@ -19,6 +19,7 @@ type Change = TextInputChangeEvent["nativeEvent"] & { selection?: Selection }
 export function useBodyInput(draft: NoteDraft, body: string): BodyInput {
   // The field is told where its caret is only when the app moves it, or it would fight the keyboard.
   const [{ selection, isPlaced }, setCaret] = useState({ selection: caretAt(0), isPlaced: false })
+  const current = { text: body, selection }
   const select = (placed: Selection): void => setCaret({ selection: placed, isPlaced: true })
   const follow = (moved: Selection): void => setCaret({ selection: moved, isPlaced: false })
 
@@ -28,13 +29,13 @@ export function useBodyInput(draft: NoteDraft, body: string): BodyInput {
 
   function type({ text, selection: reported }: Change): void {
     const caret = reported?.end ?? Math.max(0, selection.end + text.length - body.length)
-    const continued = continueList(body, text, caret)
+    const continued = continueList(body, text, caret) ?? restoreMarker(current, text, caret)
     if (continued) apply(continued)
     else if (draft.edit({ body: text }, caret)) follow(caretAt(caret))
   }
 
   return {
-    current: { text: body, selection },
+    current,
     apply,
     select,
     inputProps: {

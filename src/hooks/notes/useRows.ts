@@ -4,7 +4,7 @@ import { createRowReader } from "@/lib/markdown/reading"
 import type { Row } from "@/lib/markdown/rows"
 import { startOf } from "@/lib/text"
 
-const FIRST_SCREEN_LENGTH = 6000
+const FIRST_SCREEN_LENGTH = 3000
 
 /** A body's rows for reading. The start of a long one is drawn before the rest is read. */
 export function useRows(body: string): Row[] {

@@ -2,7 +2,7 @@ import fc from "fast-check"
 import { expect, it } from "vitest"
 
 import { difference } from "./edit"
-import { continueList } from "./lines"
+import { continueList, restoreMarker } from "./lines"
 import { hasStyle, toggleStyle } from "./styles"
 
 // One bar marks the caret, and two a selection.
@@ -89,4 +89,17 @@ it("finds a difference that leads from one text to the other", () => {
       expect(before.slice(0, at) + inserted + before.slice(at + removed.length)).toBe(after)
     })
   )
+})
+
+it.each([
+  ["- [x] a\n- [ ] |", "- [x] a\nb|", "- [x] a\n- [ ] b|"],
+  ["1. a\n2. b|\nend", "1. a\nbc|\nend", "1. a\n2. bc|\nend"],
+  ["- a\n- |", "- a\n- b|", null],
+  ["- a\n- |", "- a\n-|", null],
+  ["- a\n|- |", "- a\nb|", null],
+  ["- a|\n- b", "- a\n|\n- b", null],
+])("after %j, a field that reports %j is corrected to %j", (before, after, expected) => {
+  const { text, selection } = read(after)
+  const restored = restoreMarker(read(before), text, selection.end)
+  expect(restored && write(restored)).toBe(expected)
 })

@@ -68,3 +68,22 @@ export function continueList(before: string, typed: string, caret: number): Edit
     selection: caretAt(line.start + exit.length),
   }
 }
+
+/**
+ * A phone ignores the app's change to a field if another key got there first. If that key shows
+ * the line's new marker to be missing, this puts it back.
+ */
+export function restoreMarker(
+  { text, selection }: Edit,
+  typed: string,
+  caret: number
+): Edit | null {
+  if (selection.start !== selection.end || difference(text, typed, caret).inserted === "")
+    return null
+  const line = lineAt(text, lineAt(typed, caret).start)
+  const marker = prefixOf(line)
+  const marked = splice(typed, caretAt(line.start), marker)
+  const end = caret + marker.length
+  const isOneKeyOn = marker !== "" && splice(marked, { start: end - 1, end }, "") === text
+  return isOneKeyOn ? { text: marked, selection: caretAt(end) } : null
+}

@@ -2,11 +2,11 @@ import fc from "fast-check"
 import { expect, it } from "vitest"
 
 import { checklistProgress, setTicked, withItem } from "./checklist"
-import { createRowReader, endOfRow, looksFormatted, spansOf } from "./reading"
+import { createRowReader, endOfRow, opensForReading, spansOf, wordsAround } from "./reading"
 import { readRows } from "./rows"
 import { linksIn, wordsIn } from "./spans"
 
-const linesOf = body => readRows(body).map(row => wordsIn(spansOf(row)))
+const linesOf = body => readRows(body).flatMap(row => wordsIn(spansOf(row)).split("\n"))
 const boxesOf = body => readRows(body).filter(row => row.boxAt !== undefined)
 
 const prefixes = ["", "", " ", "  ", "    ", "\t", "> ", "> > ", ">   ", "- ", "1. "]
@@ -31,7 +31,7 @@ it("gives each checkbox the place of its own line, and shows every word once", (
       const boxes = boxesOf(body)
       for (const { boxAt, source } of boxes) {
         const [, rest] = /^\[[ xX]\](.*)/.exec(body.slice(boxAt - 1))
-        expect(source.trim()).toBe(rest.trim())
+        expect(source.split("\n")[0].trim()).toBe(rest.trim())
       }
       const places = boxes.map(row => row.boxAt)
       expect(places).toEqual([...new Set(places)].sort((a, b) => a - b))
@@ -85,13 +85,14 @@ it("reads blocks, and emphasis across a line break", () => {
   expect(rows).toMatchObject([
     { kind: "heading", level: 2 },
     { bullet: "7." },
-    { lists: 1 },
     { bullet: "3." },
     { kind: "gap" },
     { cells: ["x", "y"] },
     { cells: ["1", "2"] },
   ])
-  expect(spansOf(rows[2])).toEqual([
+  expect(spansOf(rows[1])).toEqual([
+    { text: "a", isBold: true },
+    { text: "\n" },
     { text: "b", isBold: true },
     { text: " " },
     { text: "c", isItalic: true },
@@ -123,12 +124,26 @@ it.each([
 })
 
 it("finds the end of the second of two equal lines", () => {
-  const body = "# same\n\n- same\nlast"
+  const body = "# same\n\n- same\n- last"
   const rows = readRows(body)
-  expect(body.slice(endOfRow(body, rows, rows[2]))).toBe("\nlast")
+  expect(body.slice(endOfRow(body, rows, rows[2]))).toBe("\n- last")
 })
 
-it("tells formatted notes from plain ones", () => {
-  const notes = ["- [ ] a", "x\n# a", "a **b**", "#tag - 2 ** 3", "- milk"]
-  expect(notes.map(looksFormatted)).toEqual([true, true, true, false, false])
+it("draws a long paragraph as joined rows, with emphasis running through them", () => {
+  const body = `> **${"a\n> ".repeat(6)}b**\n\nlast`
+  const rows = readRows(body)
+  expect(rows).toMatchObject([
+    { joinsBelow: true },
+    { joinsAbove: true },
+    {},
+    { joinsAbove: false },
+  ])
+  expect(spansOf(rows[1])).toEqual([{ text: "b", isBold: true }])
+  for (const row of rows.slice(0, 2)) expect(wordsAround(rows, row)).toBe(`${"a\n".repeat(6)}b`)
+  expect(body.slice(endOfRow(body, rows, rows[1]))).toBe("\n\nlast")
+})
+
+it("opens formatted and long notes for reading", () => {
+  const notes = ["- [ ] a", "x\n# a", "a **b**", "a\n".repeat(9000), "#tag - 2 ** 3", "- milk"]
+  expect(notes.map(opensForReading)).toEqual([true, true, true, true, false, false])
 })

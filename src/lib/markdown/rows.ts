@@ -12,19 +12,19 @@ interface Nesting {
 }
 
 /** Neighbouring lines, read together because emphasis can run from one into the next. */
-export interface Passage {
-  lines: string[]
-  length: number
-}
+export type Passage = string[]
 
-/** One line of the reading view. A flat list of them can be drawn a screenful at a time. */
+/** A paragraph, item or the like. A flat list of them can be drawn a screenful at a time. */
 export interface Row extends Nesting {
   id: string
   kind: "text" | "heading" | "code" | "cells" | "rule" | "gap"
   /** Its Markdown, without what marks the block. */
   source: string
   passage?: Passage
-  lineInPassage?: number
+  firstLine?: number
+  /** A long paragraph takes several rows, with no space between them. */
+  joinsAbove?: boolean
+  joinsBelow?: boolean
   /** A heading's level. A table's header row has one too. */
   level?: number
   cells?: string[]
@@ -33,6 +33,9 @@ export interface Row extends Nesting {
   /** On a checklist item's first row: where in the body the space or x of its box is. */
   boxAt?: number
 }
+
+/** Few enough that editing starts near the line that was tapped. */
+const MOST_LINES = 6
 
 /** A line in pieces that fit a passage, broken after a space where there is one. */
 function inPieces(line: string): string[] {
@@ -48,6 +51,20 @@ function inPieces(line: string): string[] {
   return pieces
 }
 
+function inPassages(lines: string[]): Passage[] {
+  const passages: Passage[] = []
+  let length = Infinity
+  for (const line of lines) {
+    if (length + line.length > PASSAGE_LIMIT) {
+      passages.push([])
+      length = 0
+    }
+    length += line.length + 1
+    passages[passages.length - 1].push(line)
+  }
+  return passages
+}
+
 export function readRows(body: string): Row[] {
   const rows: Row[] = []
 
@@ -58,12 +75,14 @@ export function readRows(body: string): Row[] {
   }
 
   function addLines(kind: Row["kind"], text: string, nesting: Nesting, level?: number): void {
-    let passage: Passage = { lines: [], length: 0 }
-    for (const line of withoutTags(text, body).split("\n").flatMap(inPieces)) {
-      if (passage.length + line.length > PASSAGE_LIMIT) passage = { lines: [], length: 0 }
-      passage.length += line.length + 1
-      const lineInPassage = passage.lines.push(line) - 1
-      Object.assign(add(kind, line, nesting), { passage, lineInPassage, level })
+    const first = rows.length
+    for (const passage of inPassages(withoutTags(text, body).split("\n").flatMap(inPieces))) {
+      for (let firstLine = 0; firstLine < passage.length; firstLine += MOST_LINES) {
+        const joinsAbove = rows.length > first
+        if (joinsAbove) rows[rows.length - 1].joinsBelow = true
+        const source = passage.slice(firstLine, firstLine + MOST_LINES).join("\n")
+        Object.assign(add(kind, source, nesting), { passage, firstLine, level, joinsAbove })
+      }
     }
   }
 

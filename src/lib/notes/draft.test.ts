@@ -1,6 +1,7 @@
 import { expect, it } from "vitest"
 
 import { resetPin } from "@/lib/locks/pin"
+import { startingRecords } from "@/lib/records/starting"
 
 import { createTestPhone } from "../../../test/support/locks"
 import { saveNoteText, setNotePinned } from "./actions"
@@ -100,4 +101,43 @@ it("forgets undo and seals a half-typed item when keys are dropped", async () =>
   await draft.reveal(key)
   expect(draft.step("undo")).toBeNull()
   expect(await storedBody()).toBe("second thoughts\n- [ ] third")
+})
+
+async function justAdded() {
+  const { store, locks } = await createTestPhone().launch()
+  await store.commit(saveNoteText("n", { title: "Gate", body: "4471" }), { undo: "Added" })
+  const commit = action => store.commit(action).then(() => true)
+  const draft = createNoteDraft("n", { store, locks, commit })
+  draft.watch()
+  return {
+    store,
+    draft,
+    bodies: () =>
+      store
+        .records()
+        .notes.all()
+        .map(note => note.body),
+  }
+}
+
+it("lets go of a note that Undo removes", async () => {
+  const { store, draft } = await justAdded()
+  await store.undo()
+  expect(draft.state.getState().text).toBeNull()
+})
+
+it("keeps what was being typed when Undo removed the note", async () => {
+  const { store, draft, bodies } = await justAdded()
+  draft.typeItem("Oil it")
+  await store.undo()
+  await draft.flush()
+  expect(bodies()).toEqual(["4471\n- [ ] Oil it"])
+})
+
+it("saves nothing into data that has been replaced", async () => {
+  const { store, draft, bodies } = await justAdded()
+  draft.edit({ body: "late" })
+  await store.replaceAll(startingRecords("US"))
+  await draft.flush()
+  expect(bodies()).toEqual([])
 })

@@ -10,14 +10,14 @@ import type { Key } from "@/lib/sealing/keys"
 import type { Cryptography } from "@/lib/services/crypto"
 import type { Unsubscribe } from "@/lib/services/system"
 
-import { saveNoteText, type StoredText } from "./actions"
+import { isBlank, saveNoteText, type StoredText } from "./actions"
 import { createAutosave, type SaveStatus } from "./autosave"
 import { createHistory, type Direction } from "./history"
 import { lengthProblem, type NoteText } from "./limits"
 import { sealBody, unsealBody } from "./locking"
 
 export interface DraftState {
-  /** Null for a locked note that awaits its PIN or has been deleted. */
+  /** Null for a locked note that awaits its PIN, and for a note that is gone. */
   text: NoteText | null
   status: SaveStatus
   /** What is typed in the checklist's add row. */
@@ -45,7 +45,7 @@ export interface NoteDraft {
   heldKey(): Key | null
   /** Takes the key ahead of locking the note, so that it stays open. */
   holdKey(key: Key): void
-  /** Follows the note's lock and the dropping of keys until the result is called. */
+  /** Follows the stored note and the dropping of keys until the result is called. */
   watch(): Unsubscribe
 }
 
@@ -138,13 +138,20 @@ export function createNoteDraft(
     if (isLocked()) startOver(null)
   }
 
-  function followLock(): void {
-    if (isLocked() && key) return
+  function reload(): void {
     key = sealedEdits = null
     autosave.discard()
     const note = stored()
     startOver(note ? visibleText(note) : null)
     state.setState({ status: "saved" })
+  }
+
+  function follow(before: Note | undefined, note: Note | undefined): void {
+    if (before?.locked ? !note?.locked : note?.locked && !key) return reload()
+    if (!before || before.trash || (note && !note.trash)) return
+    // Undo has taken the note away. What was typed since is still saved, and a blank note is just new.
+    addItem()
+    if (!note && !isBlank(before) && state.getState().status === "saved") startOver(null)
   }
 
   return {
@@ -171,12 +178,11 @@ export function createNoteDraft(
       if (key) state.setState({ text: { title: latest.title, body } })
     },
     watch() {
-      let wasLocked = isLocked()
       const stops = [
         locks.onKeysDropped(conceal),
-        store.state.subscribe(() => {
-          if (wasLocked !== isLocked()) followLock()
-          wasLocked = isLocked()
+        store.state.subscribe((now, before) => {
+          if (now.generation !== before.generation) reload()
+          else follow(before.records?.notes.get(id), stored())
         }),
       ]
       return () => stops.forEach(stop => stop())

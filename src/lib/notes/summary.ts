@@ -1,5 +1,5 @@
 import { checklistProgress, isTicked, type Progress } from "@/lib/markdown/checklist"
-import { spansOf } from "@/lib/markdown/reading"
+import { linesOf } from "@/lib/markdown/reading"
 import { readRows } from "@/lib/markdown/rows"
 import { wordsIn } from "@/lib/markdown/spans"
 import type { Note } from "@/lib/records/schemas/note"
@@ -26,11 +26,13 @@ interface PreviewLine {
 function firstLines(body: string): PreviewLine[] {
   const source = startOf(body.trimStart(), SOURCE_LENGTH)
   return readRows(source)
-    .map(row => ({
-      words: wordsIn(spansOf(row)).replace(/\s+/g, " ").trim(),
-      standsAlone: row.kind !== "text" || row.bullet !== undefined,
-      isDone: row.boxAt !== undefined && isTicked(source, row.boxAt),
-    }))
+    .flatMap(row =>
+      linesOf(row).map(spans => ({
+        words: wordsIn(spans).replace(/\s+/g, " ").trim(),
+        standsAlone: row.kind !== "text" || row.bullet !== undefined,
+        isDone: row.boxAt !== undefined && isTicked(source, row.boxAt),
+      }))
+    )
     .filter(line => line.words !== "")
 }
 

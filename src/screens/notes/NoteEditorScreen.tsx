@@ -58,8 +58,8 @@ export function NoteEditorScreen({ route }: Props): ReactElement | null {
 
   useSecretOnScreen(note?.locked === true && text !== null)
 
-  // A PIN reset, or a delete from elsewhere, takes a locked note from under its editor.
-  const isGone = useIsFocused() && !note && !text
+  // Delete, Undo or a PIN reset takes the note from under its editor.
+  const isGone = useIsFocused() && (note ? note.trash !== null : !text)
   useEffect(() => {
     if (isGone) leave()
   }, [isGone, leave])
@@ -73,7 +73,7 @@ export function NoteEditorScreen({ route }: Props): ReactElement | null {
       icon: Paperclip,
       onPress: () => attach(id, startNote(id, startIn)),
     }
-    if (saved) await actions.openMenu(saved, { draft, attachItem, leave })
+    if (saved) await actions.openMenu(saved, { draft, attachItem })
     else await showMenu({ title: "New note", ...modules.Notes, items: [attachItem] })
   }
 

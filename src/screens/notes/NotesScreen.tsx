@@ -3,7 +3,6 @@ import ListTodo from "lucide-react-native/icons/list-todo"
 import Plus from "lucide-react-native/icons/plus"
 import { useDeferredValue, useEffect, useState, type ReactElement } from "react"
 
-import { useScrollReset } from "@/hooks/useScrollReset"
 import { FolderFilter } from "@/components/folders/FolderFilter"
 import { SearchBox } from "@/components/form/SearchBox"
 import { NoNotes } from "@/components/notes/NoNotes"
@@ -16,6 +15,7 @@ import { List } from "@/components/ui/List"
 import { Screen } from "@/components/ui/Screen"
 import { useListedNotes } from "@/hooks/notes/useListedNotes"
 import { useRecords } from "@/hooks/useRecords"
+import { useScrollReset } from "@/hooks/useScrollReset"
 import { newId } from "@/lib/ids"
 import { listNotes, noteSearch } from "@/lib/notes/list"
 
@@ -32,8 +32,12 @@ export function NotesScreen({ route }: Props): ReactElement {
   const scroll = useScrollReset(`${folderId} ${sought}`)
 
   const show = (id?: string): void => navigation.navigate("Notes", { folderId: id })
-  const add = (asChecklist?: boolean): void =>
-    navigation.navigate("NoteEditor", { id: newId(), folderId, asChecklist })
+
+  function add(asChecklist?: boolean): void {
+    // The second tap of a double tap would stack another editor.
+    if (navigation.isFocused())
+      navigation.navigate("NoteEditor", { id: newId(), folderId, asChecklist })
+  }
 
   useEffect(() => void noteSearch.prepare(notes), [notes])
 

@@ -9,7 +9,7 @@ import { useLineTask } from "@/hooks/notes/useLineTask"
 import { showNotice } from "@/hooks/notices"
 import { caretAt } from "@/lib/markdown/edit"
 import { lineAt } from "@/lib/markdown/lines"
-import { looksFormatted } from "@/lib/markdown/reading"
+import { opensForReading } from "@/lib/markdown/reading"
 import { plainWords } from "@/lib/markdown/spans"
 import type { NoteDraft } from "@/lib/notes/draft"
 import type { Direction } from "@/lib/notes/history"
@@ -42,7 +42,7 @@ export function NoteBody({
   const input = useBodyInput(draft, body)
   const { select } = input
   const addTask = useLineTask(noteId, draft)
-  const [isReading, setIsReading] = useState(() => asChecklist || looksFormatted(body))
+  const [isReading, setIsReading] = useState(() => asChecklist || opensForReading(body))
   const [wantsKeyboard, setWantsKeyboard] = useState(isNew)
 
   function read(): void {

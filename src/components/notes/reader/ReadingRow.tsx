@@ -22,10 +22,15 @@ interface Props {
 }
 
 export function ReadingRow({ row, isDone, onTick, onPress }: Props): ReactElement {
-  const { quotes, lists, bullet, boxAt } = row
+  const { kind, quotes, lists, bullet, boxAt } = row
   const words = wordsIn(spansOf(row)).trim()
   const indents = Math.min(bullet ? lists - 1 : lists, MOST_INDENTS)
   const content = <RowContent row={row} isDone={isDone} />
+  const frame = classes(
+    "flex-1",
+    row.passage && [!row.joinsAbove && "pt-2.5", !row.joinsBelow && "pb-2.5"],
+    kind === "code" && "bg-muted px-3"
+  )
   return (
     <View className="flex-row px-4">
       {Array.from({ length: Math.min(quotes, MOST_INDENTS) }, (_, depth) => (
@@ -41,20 +46,17 @@ export function ReadingRow({ row, isDone, onTick, onPress }: Props): ReactElemen
             />
           </View>
         ) : bullet ? (
-          <Text className="min-w-6 pr-1.5 text-center font-semibold leading-[24px] text-muted-foreground">
+          <Text className="min-w-6 pr-1.5 pt-2.5 text-center font-semibold leading-[24px] text-muted-foreground">
             {bullet}
           </Text>
         ) : null}
         {words === "" ? (
-          <View className="flex-1">{content}</View>
+          <View className={frame}>{content}</View>
         ) : (
           <Pressable
             role="button"
             testID="note-line"
-            className={classes(
-              "flex-1 rounded-md active:bg-muted",
-              boxAt !== undefined && "py-2.5"
-            )}
+            className={classes(frame, "min-h-11 active:opacity-60")}
             onPress={() => onPress(row)}
           >
             {content}

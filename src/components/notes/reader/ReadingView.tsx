@@ -9,8 +9,9 @@ import { EmptyState } from "@/components/ui/EmptyState"
 import { List } from "@/components/ui/List"
 import type { AddLineTask } from "@/hooks/notes/useLineTask"
 import { useRows } from "@/hooks/notes/useRows"
+import { useCopy } from "@/hooks/useCopy"
 import { isTicked, setTicked } from "@/lib/markdown/checklist"
-import { endOfRow, spansOf } from "@/lib/markdown/reading"
+import { endOfRow, linesOf, wordsAround } from "@/lib/markdown/reading"
 import type { Row } from "@/lib/markdown/rows"
 import type { NoteDraft } from "@/lib/notes/draft"
 
@@ -44,6 +45,7 @@ export function ReadingView({
   onAddTask,
 }: Props): ReactElement {
   const rows = useRows(body)
+  const copy = useCopy()
   const list = useRef<FlashListRef<Row>>(null)
   const hasJustAdded = useRef(false)
   const lastItem = rows.findLastIndex(row => row.boxAt !== undefined)
@@ -62,9 +64,10 @@ export function ReadingView({
 
   const openMenu = (row: Row): Promise<void> =>
     showLineMenu({
-      spans: spansOf(row),
+      lines: linesOf(row),
       isSecret,
       onAddTask,
+      onCopy: () => copy(wordsAround(rows, row)),
       onEdit: () => onEdit(endOfRow(latestBody(), rows, row)),
     })
 

@@ -16,17 +16,17 @@ const HEADINGS = [
 
 export function RowContent({ row, isDone }: { row: Row; isDone: boolean }): ReactElement {
   const { kind, source, level, cells, quotes } = row
-  if (kind === "gap") return <View className="h-4" />
+  if (kind === "gap") return <View className="h-2" />
   if (kind === "rule") return <View role="separator" className="my-3 h-px bg-border" />
   if (kind === "code")
     return (
-      <Text className="bg-muted px-3 py-0.5 text-sm leading-[20px]" style={MONOSPACE}>
+      <Text className="text-sm leading-[20px]" style={MONOSPACE}>
         {source || " "}
       </Text>
     )
   if (cells)
     return (
-      <View className="flex-row flex-wrap gap-x-3 border-b border-border py-2">
+      <View className="flex-row flex-wrap gap-x-3 border-b border-border py-2.5">
         {cells.map((cell, column) => (
           <Text key={column} variant={level ? "strong" : "body"} className="min-w-12 flex-1">
             <Spans spans={cellSpans(cell)} />
@@ -38,7 +38,7 @@ export function RowContent({ row, isDone }: { row: Row; isDone: boolean }): Reac
     <Text
       className={classes(
         "leading-[24px]",
-        level !== undefined && ["py-1 font-bold", HEADINGS[Math.min(level, HEADINGS.length) - 1]],
+        level !== undefined && ["font-bold", HEADINGS[Math.min(level, HEADINGS.length) - 1]],
         (isDone || quotes > 0) && "text-muted-foreground",
         isDone && "line-through"
       )}

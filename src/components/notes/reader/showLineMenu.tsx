@@ -7,12 +7,12 @@ import { Linking, View } from "react-native"
 
 import { Field } from "@/components/form/Field"
 import { askForDate } from "@/components/sheets/askForDate"
+import { askToChoose } from "@/components/sheets/askToChoose"
 import { SheetBody } from "@/components/sheets/SheetBody"
 import { Button } from "@/components/ui/Button"
 import { Chip, ChipRow } from "@/components/ui/Chip"
 import { Icon } from "@/components/ui/Icon"
 import { Row } from "@/components/ui/Row"
-import { useCopy } from "@/hooks/useCopy"
 import type { AddLineTask } from "@/hooks/notes/useLineTask"
 import { openSheet, type CloseSheet } from "@/hooks/sheets"
 import { useAttempt } from "@/hooks/useAttempt"
@@ -20,10 +20,11 @@ import { useCurrentDay } from "@/hooks/useNow"
 import { comingDays } from "@/lib/dates/days"
 import { linksIn, wordsIn, type Span } from "@/lib/markdown/spans"
 
-interface Line {
-  spans: readonly Span[]
+interface Tapped {
+  lines: Span[][]
   isSecret: boolean
   onEdit(): void
+  onCopy(): void
   /** Left out where lines can't become tasks. */
   onAddTask?: AddLineTask
 }
@@ -32,28 +33,35 @@ const ITEM = "justify-start gap-3"
 
 type Choice = () => unknown
 
-/** What can be done with a line of the reading view. It closes before the chosen action runs. */
-export async function showLineMenu(line: Line): Promise<void> {
-  const chosen = await openSheet<Choice>(close => <LineMenu {...line} close={close} />, {
-    holdsSecret: line.isSecret,
+/** What can be done with a row of the reading view. It closes before the chosen action runs. */
+export async function showLineMenu(tapped: Tapped): Promise<void> {
+  const chosen = await openSheet<Choice>(close => <LineMenu {...tapped} close={close} />, {
+    holdsSecret: tapped.isSecret,
   })
   await chosen?.()
 }
 
 function LineMenu({
-  spans,
+  lines,
   onEdit,
+  onCopy,
   onAddTask,
   close,
-}: Line & { close: CloseSheet<Choice> }): ReactElement {
+}: Tapped & { close: CloseSheet<Choice> }): ReactElement {
   const days = comingDays(useCurrentDay())
-  const copy = useCopy()
   const attempt = useAttempt()
-  const words = wordsIn(spans).trim()
+  const words = lines.map(wordsIn).join("\n").trim()
+
+  async function addTask(day: string): Promise<void> {
+    const distinct = new Set(words.split(/\s*\n\s*/))
+    const options = [...distinct].map(line => ({ value: line, label: line }))
+    const line = options.length > 1 ? await askToChoose({ title: "Which line?", options }) : words
+    if (line) await onAddTask?.(line, day)
+  }
 
   async function addForAnotherDay(): Promise<void> {
     const day = await askForDate({ title: "Due date", mode: "date", value: null, choices: [] })
-    if (day) await onAddTask?.(words, day)
+    if (day) await addTask(day)
   }
 
   const open = (address: string): Promise<boolean> =>
@@ -70,7 +78,7 @@ function LineMenu({
                 label={label}
                 hue="blue"
                 selected
-                onPress={() => close(() => onAddTask(words, value))}
+                onPress={() => close(() => addTask(value))}
               />
             ))}
             <Chip
@@ -83,7 +91,7 @@ function LineMenu({
         </Field>
       )}
       <View className="gap-2">
-        {linksIn(spans).map(address => (
+        {linksIn(lines.flat()).map(address => (
           <Row
             key={address}
             title="Open link"
@@ -94,17 +102,12 @@ function LineMenu({
           />
         ))}
         <Button
-          label="Edit this line"
+          label={lines.length > 1 ? "Edit these lines" : "Edit this line"}
           icon={Pencil}
           className={ITEM}
           onPress={() => close(onEdit)}
         />
-        <Button
-          label="Copy"
-          icon={Copy}
-          className={ITEM}
-          onPress={() => close(() => copy(words))}
-        />
+        <Button label="Copy" icon={Copy} className={ITEM} onPress={() => close(onCopy)} />
       </View>
     </SheetBody>
   )
