@@ -1,6 +1,7 @@
+import { DAY_MS } from "./days"
+
 // Days are counted as UTC midnights, which no clock change moves and no time zone skips.
 
-const DAY_MS = 86_400_000
 const WEEKDAYS = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"]
 
 function midnight(day: string): Date {

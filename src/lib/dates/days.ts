@@ -36,9 +36,9 @@ export function splitWallClock(wallClock: string): [day: string, time: string] {
   return [wallClock.slice(0, 10), wallClock.slice(11, 16)]
 }
 
-// Arithmetic starts from noon, which no clock change skips.
+// Counted in UTC, where no day is short, long or skipped.
 export function addDays(day: string, count: number): string {
-  return dayjs(`${day}T12:00`).add(count, "day").format("YYYY-MM-DD")
+  return new Date(Date.parse(day) + count * DAY_MS).toISOString().split("T")[0]
 }
 
 export function addMonths(month: string, count: number): string {
@@ -50,12 +50,16 @@ export interface DayChoice {
   value: string
 }
 
-/** "Next week" is the coming Monday, or the one after when that is tomorrow. */
+/** The coming Monday, or the one after when that is tomorrow. */
+export function nextWeek(today: string): string {
+  return addDays(today, 8 - dayjs(today).day())
+}
+
 export function comingDays(today: string): DayChoice[] {
   return [
     { label: "Today", value: today },
     { label: "Tomorrow", value: addDays(today, 1) },
-    { label: "Next week", value: addDays(today, 8 - dayjs(today).day()) },
+    { label: "Next week", value: nextWeek(today) },
   ]
 }
 

@@ -31,6 +31,12 @@ it.each([
   )
 })
 
+it("keeps its day when it starts on one that the zone skipped", () => {
+  vi.stubEnv("TZ", "Pacific/Apia")
+  const rings = occurrencesAfter("2011-12-30T09:00", "monthly", new Date(2012, 0, 1), 2)
+  expect(rings.map(dayOf)).toEqual(["2012-01-30", "2012-02-29"])
+})
+
 it("refuses dates that aren't any", () => {
   expect(() => occurrencesAfter("soon", "daily", new Date(), 1)).toThrow(RangeError)
   expect(() => occurrencesAfter("2027-01-01T09:00", "daily", new Date(NaN), 1)).toThrow(RangeError)

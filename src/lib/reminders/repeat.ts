@@ -1,37 +1,29 @@
-import dayjs from "dayjs"
-
-import { daysBetween } from "@/lib/dates/calendar"
-import { DAY_MS, instantAt, splitWallClock } from "@/lib/dates/days"
+import { dateInMonth, daysBetween } from "@/lib/dates/calendar"
+import { addDays, DAY_MS, instantAt, splitWallClock } from "@/lib/dates/days"
 
 export const repeats = ["none", "daily", "weekly", "monthly", "yearly"] as const
 
 export type Repeat = (typeof repeats)[number]
 type Recurring = Exclude<Repeat, "none">
 
-const STEPS = {
-  daily: { unit: "day", days: 1 },
-  weekly: { unit: "week", days: 7 },
-  monthly: { unit: "month", days: 365.2425 / 12 },
-  yearly: { unit: "year", days: 365.2425 },
-} as const
+const AVERAGE_DAYS = { daily: 1, weekly: 7, monthly: 365.2425 / 12, yearly: 365.2425 }
 
 /** How far a series of rings may lie from the days that it announces. */
 export const MAX_LEAD_DAYS = 366
 
-const padded = (value: number, length = 2): string => String(value).padStart(length, "0")
-
 /** Counted from the first and never from the one before, so the 31st survives February. */
 export function nthDay(firstDay: string, repeat: Repeat, index: number): string {
   if (repeat === "none") return firstDay
-  const day = dayjs(instantAt(firstDay, "12:00")).add(index, STEPS[repeat].unit)
-  return `${padded(day.year(), 4)}-${padded(day.month() + 1)}-${padded(day.date())}`
+  if (repeat === "daily" || repeat === "weekly")
+    return addDays(firstDay, index * AVERAGE_DAYS[repeat])
+  return dateInMonth(firstDay, repeat === "yearly" ? index * 12 : index, Number(firstDay.slice(8)))
 }
 
 /** How many days of a series come before `day`, which is also the index of the next. */
 export function countBefore(firstDay: string, repeat: Repeat, day: string): number {
   if (day <= firstDay) return 0
   if (repeat === "none") return 1
-  let index = Math.floor(daysBetween(firstDay, day) / STEPS[repeat].days)
+  let index = Math.floor(daysBetween(firstDay, day) / AVERAGE_DAYS[repeat])
   while (daysBetween(nthDay(firstDay, repeat, index), day) > 0) index++
   return index
 }
@@ -58,7 +50,7 @@ export function occurrencesAfter(
 
   const found: Date[] = []
   // No series strays a whole step from its average pace, so this never starts too late.
-  let index = Math.max(0, Math.floor(elapsed / (STEPS[repeat].days * DAY_MS)))
+  let index = Math.max(0, Math.floor(elapsed / (AVERAGE_DAYS[repeat] * DAY_MS)))
   while (found.length < count) {
     const instant = nthOccurrence(first, repeat, index++)
     if (instant > (found.at(-1) ?? after)) found.push(instant)
