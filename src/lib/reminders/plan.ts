@@ -40,9 +40,11 @@ export function planNotifications(
   records: Records,
   upcoming: readonly Reminder[],
   now: Date,
-  room: number
+  { room, isExact }: { room: number; isExact: boolean }
 ): PlannedNotification[] {
-  const isUnsteady = findUnsteadyTimes(now)
+  // Setting a repeat again drops a ring that is running late, and the phone doesn't tell whether
+  // one is. A one-off stays listed until it has arrived.
+  const isUnsteady = isExact ? findUnsteadyTimes(now) : (): boolean => true
   const rings: Ring[] = []
   // One more than fits is gathered, which tells whether any are left out.
   const isTooLate = (fireAt: Date): boolean => rings.length > room && fireAt >= rings[room].fireAt

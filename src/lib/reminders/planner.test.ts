@@ -184,6 +184,24 @@ describe("when the phone gets in the way", () => {
     expect(phone.sleepUntil("2027-03-10T11:30")).toMatchObject([{ title: "a" }])
   })
 
+  it.each([
+    ["while it is late", "11:01", () => {}],
+    ["after it came", "11:10", () => {}],
+    ["after a force-stop", "11:10", phone => phone.loseAlarms()],
+    ["with exact alarms just allowed", "11:01", phone => (phone.system.isInexact = false)],
+  ])("rings an inexact repeat once a day if launched %s", async (_, launchAt, meanwhile) => {
+    const phone = await openPlannedPhone()
+    phone.system.isInexact = true
+    await phone.act(remind("a", "2027-03-10T11:00", "daily"))
+    const early = phone.sleepUntil(`2027-03-10T${launchAt}`)
+    meanwhile(phone)
+    await phone.restart()
+    expect(times([...early, ...phone.sleepUntil("2027-03-11T12:00")])).toEqual([
+      "2027-03-10T11:00",
+      "2027-03-11T11:00",
+    ])
+  })
+
   it("still schedules, and lists by the clock, if its own notes can't be stored", async () => {
     const phone = await phoneWith(
       remind("a", "2027-03-10T11:00"),

@@ -46,7 +46,7 @@ export function createPlanner(
     const at = clock.now()
     // Android's alarms don't outlive a force-stop, nor follow a change of access or a clock set back.
     const rearm = !armed || armed.isExact !== isExact || at < armed.at
-    const outcome = await reconcile(store, services, { isAllowed, rearm })
+    const outcome = await reconcile(store, services, { isAllowed, isExact, rearm })
     armed = isAllowed && !outcome.hasFailed ? { at, isExact } : undefined
     nextAt = outcome.nextAt
 

@@ -33,7 +33,7 @@ const contentOf = ({ id, title, body }: PendingNotification): string => `${id}\n
 export async function reconcile(
   store: RecordStore,
   { reminderScheduler: scheduler, notifications, clock, telemetry }: PlannerServices,
-  { isAllowed, rearm }: { isAllowed: boolean; rearm: boolean }
+  { isAllowed, isExact, rearm }: { isAllowed: boolean; isExact: boolean; rearm: boolean }
 ): Promise<Outcome> {
   const pending = await notifications.pending()
   const records = store.records()
@@ -55,7 +55,7 @@ export async function reconcile(
     if (current !== stored || stored.scheduledNotificationId) touched.set(stored.id, current)
     return current
   })
-  const planned = planNotifications(records, upcoming, now, room)
+  const planned = planNotifications(records, upcoming, now, { room, isExact })
 
   let hasFailed = false
   function fail(error: unknown): null {
