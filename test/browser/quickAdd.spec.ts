@@ -101,3 +101,16 @@ test("a reminder repeats, and one with an amount is a bill", async ({ app }) => 
     { title: "netflix", bill: { amountMinor: 1549, categoryId: "entertainment" } },
   ])
 })
+
+test.describe("in February", () => {
+  test.use({ startsAt: "2027-02-10T10:00" })
+
+  test("a task for the 31st keeps its day through the full form", async ({ app }) => {
+    await app.field("Quick add").fill("task: back up every month on the 31st")
+    await app.tap("Full form")
+    await app.tap("Save")
+    await expect
+      .poll(() => app.stored("tasks"))
+      .toMatchObject([{ dueDate: "2027-02-28", repeatFrom: { dueDate: "2027-01-31" } }])
+  })
+})

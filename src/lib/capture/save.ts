@@ -3,7 +3,7 @@ import { UserFacingError } from "@/lib/errors"
 import { saveTransaction } from "@/lib/finance/transactions"
 import { countryOf } from "@/lib/money/country"
 import { saveNoteText } from "@/lib/notes/actions"
-import { put, type Action } from "@/lib/records/changes"
+import type { Action } from "@/lib/records/changes"
 import { saveReminder } from "@/lib/reminders/actions"
 import { saveTask } from "@/lib/tasks/actions"
 
@@ -16,19 +16,6 @@ function whatIsMissing({ kind, title, body, money, ...entry }: Entry): string | 
   return kind === "note" ? "Write the note first." : `Give the ${kind} a title.`
 }
 
-function addTask(id: string, { title, date, time, repeat, repeatFrom }: Entry): Action {
-  const dueTime = time ?? null
-  const add = saveTask(id, { title, dueDate: date ?? null, dueTime, repeat: repeat ?? "none" })
-  if (!repeatFrom) return add
-  // The series counts from the day that was meant, such as a 31st that this month lacks.
-  return (records, now) =>
-    add(records, now).map(change =>
-      change.collection === "tasks" && change.record
-        ? put("tasks", { ...change.record, repeatFrom: { dueDate: repeatFrom, dueTime } })
-        : change
-    )
-}
-
 function actionFor(id: string, entry: Entry, decimals: number, today: string): Action {
   const { kind, title, body = "", money, amountMinor = 0, date = today, time, repeatFrom } = entry
   const terms = money && { ...money, amountMinor, decimals, toAccountId: null }
@@ -36,7 +23,14 @@ function actionFor(id: string, entry: Entry, decimals: number, today: string): A
   if (kind === "note") return saveNoteText(id, { title, body })
   if (kind === "reminder")
     return saveReminder(id, { title, date, time, repeat, repeatFrom, bill: terms })
-  return terms ? saveTransaction({ id, ...terms, date, note: title }) : addTask(id, entry)
+  if (terms) return saveTransaction({ id, ...terms, date, note: title })
+  return saveTask(id, {
+    title,
+    dueDate: entry.date ?? null,
+    dueTime: time ?? null,
+    repeat,
+    repeatFrom,
+  })
 }
 
 /** Adds the entry under `id`, in the module that it belongs to. */

@@ -1,12 +1,14 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest"
 
 import { wallClockOf } from "@/lib/dates/days"
+import { saveNoteText } from "@/lib/notes/actions"
+import { put } from "@/lib/records/changes"
 import { saveReminder } from "@/lib/reminders/actions"
 import { draftReminder } from "@/lib/reminders/form"
 
 import { openPlannedPhone } from "../../../test/support/notifications"
 import { deleteTask, moveOverdueToToday, saveTask, setTaskDone } from "./actions"
-import { draftTask } from "./form"
+import { draftTask, taskFormSchema } from "./form"
 import { groupTasks } from "./groups"
 
 afterEach(() => vi.unstubAllEnvs())
@@ -111,6 +113,41 @@ describe.each(["America/New_York", "Asia/Kolkata", "Pacific/Auckland"])("in %s",
     await phone.act(setTaskDone("early", true))
     expect(open(phone)[1]).toMatchObject({ dueDate: "2027-03-21", dueTime: "08:00" })
   })
+})
+
+it("hands the note, attachments and reminder to the next task, and back on undo", async () => {
+  const phone = await phoneWith({ repeat: "weekly", reminder: 10, noteId: "note" })
+  await phone.act(saveNoteText("note", { title: "Chores", body: "Task" }))
+  await phone.act(() => [put("attachments", { id: "link", ownerId: "task", docId: "rota" })])
+  const before = phone.backUp()
+
+  await phone.act(setTaskDone("task", true))
+  const [next] = open(phone)
+  const ticked = phone.backUp()
+  expect([next.noteId, alarms(phone)[0]]).toEqual(["note", "2027-03-21T16:50"])
+  expect(ticked.attachments[1]).toMatchObject({ ownerId: next.id, docId: "rota" })
+  await phone.undo()
+  expect([phone.backUp(), alarms(phone)]).toEqual([before, ["2027-03-14T16:50"]])
+})
+
+it.each([
+  [{}, "2027-03-31"],
+  [{ dueTime: "18:00" }, "2027-03-31"],
+  [{ dueDate: "2027-02-20" }, "2027-03-20"],
+  [{ repeat: "yearly" }, "2028-02-28"],
+])("follows a draft for the 31st, edited with %j, on %s", async (edits, next) => {
+  const phone = await openPlannedPhone({ start: "2027-02-10T10:00" })
+  const draft = {
+    title: "Back up",
+    date: "2027-02-28",
+    repeat: "monthly",
+    repeatFrom: "2027-01-31",
+  }
+  const initial = draftTask(draft, "2027-02-10")
+  const fields = taskFormSchema(initial, false, phone.clock).parse({ ...initial, ...edits })
+  await phone.act(saveTask("task", fields))
+  await phone.act(setTaskDone("task", true))
+  expect(open(phone)[0].dueDate).toBe(next)
 })
 
 it.each([

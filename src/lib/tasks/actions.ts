@@ -4,6 +4,7 @@ import { UserFacingError } from "@/lib/errors"
 import { newId } from "@/lib/ids"
 import { put, remove, type Action, type Change } from "@/lib/records/changes"
 import type { Task } from "@/lib/records/schemas/task"
+import type { When } from "@/lib/reminders/actions"
 import { catchUpTo, hasPassed, startingAt, TIME_HAS_PASSED } from "@/lib/reminders/timing"
 
 import { groupTasks } from "./groups"
@@ -31,10 +32,13 @@ export function newTask(now: Date, fields: Partial<Task>): Task {
 
 const NO_SERIES = { repeat: "none", repeatFrom: null } as const
 
+type TaskEdit = Partial<Omit<Task, "repeatFrom">> &
+  Pick<When, "repeatFrom"> & { reminder?: TaskReminder }
+
 /** Adds a task under `id`, or sets these fields of the one that has it. Its reminder follows. */
 export function saveTask(
   id: string,
-  { reminder: chosen, ...fields }: Partial<Task> & { reminder?: TaskReminder }
+  { reminder: chosen, repeatFrom, ...fields }: TaskEdit
 ): Action {
   return ({ tasks, reminders }, now) => {
     const before = tasks.get(id) ?? newTask(now, { id })
@@ -42,7 +46,7 @@ export function saveTask(
     const earlier = reminderOf(before, reminders)
     const reminder = chosen === undefined ? earlier : chosen
     const remindBefore = typeof reminder === "number" ? reminder : null
-    const task = withSeries({ ...before, ...fields, id, remindBefore }, before)
+    const task = withSeries({ ...before, ...fields, id, remindBefore }, before, repeatFrom)
 
     const at = reminderTime({ ...task, reminder })
     const isMoved = at !== reminderTime({ ...before, reminder: earlier })
@@ -53,13 +57,13 @@ export function saveTask(
 }
 
 /** A series starts again from a newly chosen day, and keeps its day when only the time changes. */
-function withSeries(task: Task, before: Task): Task {
+function withSeries(task: Task, before: Task, firstDay: string | undefined): Task {
   const { dueDate, dueTime, repeat } = task
   if (!dueDate) return { ...task, dueTime: null, ...NO_SERIES }
   if (repeat === "none" || task.done) return { ...task, ...NO_SERIES }
   const kept = dueDate === before.dueDate && repeat === before.repeat ? before.repeatFrom : null
   if (kept && dueTime === before.dueTime) return task
-  return { ...task, repeatFrom: { dueDate: kept?.dueDate ?? dueDate, dueTime } }
+  return { ...task, repeatFrom: { dueDate: kept?.dueDate ?? firstDay ?? dueDate, dueTime } }
 }
 
 /** Ticking a task silences its reminders, and brings the next of a series. */

@@ -37,11 +37,12 @@ export function TaskFormScreen({
   // The id is fixed for the life of the form, so saving twice makes one record.
   const [id] = useState(() => params.id ?? newId())
   const [existing] = useState(() => store.records().tasks.get(id))
-  const [saved] = useState(() => existing && taskFields(existing, store.records()))
-  const initial = saved ?? draftTask(params.draft ?? {}, today)
+  const [initial] = useState(() =>
+    existing ? taskFields(existing, store.records()) : draftTask(params.draft ?? {}, today)
+  )
   const isDone = existing?.done ?? false
   const form = useForm({
-    resolver: zodResolver(taskFormSchema(saved, isDone, clock)),
+    resolver: zodResolver(taskFormSchema(initial, isDone, clock)),
     defaultValues: initial,
   })
   const { control, handleSubmit, formState } = form
