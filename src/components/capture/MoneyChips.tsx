@@ -31,7 +31,7 @@ export function AmountChip({
       box: {
         label: `Amount in ${country.currency}`,
         inputMode: "decimal",
-        placeholder: formatForInput(0n, country),
+        placeholder: formatForInput(toMoney(0, country.decimals), country),
         selectTextOnFocus: true,
       },
       initial: amountMinor ? formatForInput(amount, country) : "",

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react"
 import { Keyboard } from "react-native"
 
-import { useScrollReset } from "@/hooks/useScrollReset"
 import { Button } from "@/components/ui/Button"
 import { List } from "@/components/ui/List"
 import { SectionHeading } from "@/components/ui/SectionHeading"
 import type { Search } from "@/hooks/search/useSearch"
+import { useScrollReset } from "@/hooks/useScrollReset"
 import type { GroupName, Hit, ResultGroup } from "@/lib/search/everything"
 import { searchTerms } from "@/lib/search/fold"
 

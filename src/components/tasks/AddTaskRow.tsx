@@ -26,6 +26,7 @@ export function AddTaskRow(): ReactElement {
     setIsOpen(false)
     setDayLabel(undefined)
     setText("")
+    setError(undefined)
   }
 
   async function add(): Promise<void> {
