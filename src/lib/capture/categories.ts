@@ -6,13 +6,13 @@ import type { Direction } from "./types"
 const WORDS: Record<Direction, Record<string, string>> = {
   expense: {
     food: `bagel bakery beer biryani breakfast brunch burger burrito cafe cake canteen chai chipotle
-      chocolate coffee deliveroo dinner dominos doordash dosa drinks eats food grubhub icecream idli
-      juice kfc latte lunch mcdonalds meal momos pizza pub restaurant samosa sandwich snack snacks
+      chocolate coffee deliveroo dinner dominos doordash dosa drinks dunkin eats food greggs grubhub icecream idli
+      juice kfc latte lunch mcdonalds meal momos pizza pret pub restaurant samosa sandwich snack snacks
       starbucks sushi sweets swiggy taco takeaway takeout tea thali wine zomato`,
-    groceries: `aldi apple atta banana bigbasket blinkit bread butter carrefour cheese chicken costco
-      curd dal dmart egg fish fruit fruits groceries grocery instamart kirana kroger lidl meat milk
-      onion paneer potato rice sabzi sainsburys sugar supermarket tesco tomato vegetables veggies
-      walmart zepto`,
+    groceries: `aldi apple asda atta banana bigbasket blinkit bread butter carrefour cheese chicken costco
+      curd dal dmart edeka egg fish fruit fruits groceries grocery instamart kirana kroger lidl meat milk
+      onion paneer potato rewe rice sabzi sainsburys sugar supermarket tesco tomato vegetables veggies
+      waitrose walmart zepto`,
     transport: `auto bus cab cng diesel fare fastag ferry fuel gas lyft metro ola parking petrol
       rapido rickshaw subway taxi toll train tram uber`,
     shopping: `ajio amazon clothes decathlon dress ebay etsy flipkart flowers gift headphones ikea
@@ -20,8 +20,8 @@ const WORDS: Record<Direction, Record<string, string>> = {
     bills: `airtel bill broadband bsnl cylinder dth electricity emi insurance internet jio lpg
       postpaid recharge subscription utilities verizon vodafone water wifi`,
     housing: "carpenter electrician furniture maid maintenance mortgage plumber rent",
-    health: `chemist clinic dentist doctor gym hospital medical medicine medicines meds pharmacy
-      physio`,
+    health: `chemist clinic cvs dentist doctor gym hospital medical medicine medicines meds pharmacy
+      physio walgreens`,
     entertainment:
       "bookmyshow cinema concert disney hotstar movie movies netflix pvr spotify theatre",
     education: "book college course coursera school stationery textbook tuition udemy",

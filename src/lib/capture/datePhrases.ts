@@ -5,7 +5,7 @@ import type { Country } from "@/lib/money/country"
 import { parseDates } from "./calendar"
 import { findFigures } from "./figures"
 import { anyOf, blank, blankMatches, GAP } from "./spans"
-import { APPOINTMENT, ERRAND, MONTH, UNIT } from "./words"
+import { APPOINTMENT, ERRAND, MONTH, UNIT, WEEKDAY } from "./words"
 
 const LOOKALIKES = new RegExp(
   [
@@ -35,6 +35,12 @@ const LONE_NUMBER = new RegExp(
 )
 const DOTTED_TIME = /^\d\d?\.[0-5][05]$/
 const ARRANGES = new RegExp(`\\0|^(?!pay|buy|send)${ERRAND} `, "i")
+// Left joined, as in "quiz night friday", chrono would take the night to be tonight.
+const BETWEEN_PART_AND_DAY = new RegExp(
+  `(?<=\\b(?:morning|afternoon|evening|night),?) (?=(?:on |next |this )?` +
+    `(?:tomorrow|tmrw?|yesterday|${WEEKDAY}|(?:${DAY} )?${MONTH}|\\d+/\\d+)\\b)`,
+  "gi"
+)
 const DOTTED_DATE = /\b(?:\d\d?\.\d\d?\.(?:\d\d){1,2}\b|\d\d?\.\d\d?\.(?= |$))/g
 
 /** In "5 jan 40", chrono would take the amount for a year, and in "yesterday 15" for an hour. */
@@ -78,9 +84,9 @@ function isMeant({ index, text: phrase, start }: ParsedResult, text: string): bo
 /** The dates and times in a typed line, without the words and numbers that only look like one. */
 export function findDatePhrases(text: string, now: Date, country: Country): ParsedResult[] {
   const prices = findFigures(text, country).filter(({ currency, scale }) => currency ?? scale)
-  const plain = blankMatches(prices.reduce(blank, text), LOOKALIKES).replace(DOTTED_DATE, date =>
-    date.replace(/\.$/, " ").replaceAll(".", "/")
-  )
+  const plain = [LOOKALIKES, BETWEEN_PART_AND_DAY]
+    .reduce(blankMatches, prices.reduce(blank, text))
+    .replace(DOTTED_DATE, date => date.replace(/\.$/, " ").replaceAll(".", "/"))
   const expectsTime = ARRANGES.test(text) || APPOINTMENT.test(text)
   return parseDates(withoutAmountsAtDates(plain, now, expectsTime), now, country.code).filter(
     result => isMeant(result, text)

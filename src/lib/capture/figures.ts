@@ -44,6 +44,19 @@ function labelBefore(text: string, country: Country): [CurrencyMatch | undefined
   return [sign, sign ? written.length - label.length + 1 : 0]
 }
 
+/** "95p" and "3€50", with the length of what follows the first digits. */
+function smallChange(
+  digits: string,
+  after: string,
+  country: Country
+): { amount: Pick<Figure, "numeral" | "currency">; length: number } | undefined {
+  if (country.currency === "GBP" && /^\d\d?$/.test(digits) && /^p\b(?!\.m)/.test(after))
+    return { amount: { numeral: `0.${digits.padStart(2, "0")}`, currency: "own" }, length: 1 }
+  if (!/^€\d\d\b(?![.,]\d)/.test(after)) return undefined
+  const numeral = digits + country.decimalMark + after.slice(1, 3)
+  return { amount: { numeral, currency: matchCurrency("€", country) }, length: 3 }
+}
+
 function figureAt(text: string, match: RegExpExecArray, country: Country): Figure | undefined {
   let numeral = match[0]
   let start = match.index
@@ -53,6 +66,12 @@ function figureAt(text: string, match: RegExpExecArray, country: Country): Figur
 
   if (/(?:^|[\s$€£]|[a-z]\.)\.$/.test(before()) && /^\d\d?$/.test(numeral)) {
     numeral = text.slice(--start, end)
+  }
+  const coins = smallChange(numeral, after(), country)
+  if (coins && /(?:^|[\s\0])$/.test(before())) {
+    end += coins.length
+    const written = text.slice(start, end)
+    return { start, end, ...coins.amount, scale: 0, written, before: before(), after: after() }
   }
   const innerSign = /[+−-]$/.exec(before())?.[0] ?? ""
   const [leading, length] = labelBefore(text.slice(0, start - innerSign.length), country)

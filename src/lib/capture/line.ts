@@ -21,10 +21,13 @@ function readReminder(
   const ring = firstRing(when, repeat, context.now)
   if (isUnsupported)
     return { kind: "reminder", title: titleOf(rest), notice: UNSUPPORTED_REPEAT, ...ring }
+  // What comes round this seldom with a price and no verb, such as "sip 5000", is a payment.
+  const isRegularPrice =
+    (repeat === "monthly" || repeat === "yearly") && money?.isAmount && !money.tense
   return {
     kind: "reminder",
     title: titleOf(when.rest),
-    ...(money?.isBill && {
+    ...((money?.isBill || isRegularPrice) && {
       title: money.billTitle,
       direction: money.direction,
       ...money.amount,

@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { describe, expect, test } from "vitest"
 
-import { instantAt } from "@/lib/dates/days"
+import { comingDays, dayOf, instantAt } from "@/lib/dates/days"
 import { builtInCategories } from "@/lib/finance/builtIn"
 import { toMoney } from "@/lib/money/amount"
 import { countries } from "@/lib/money/country"
@@ -37,6 +37,10 @@ describe("money", () => {
     ["+52000 salary", "income", "salary", 5200000],
     ["May salary 52,000", "income", "May salary", 5200000],
     ["got 500 from Dad", "income", "Dad", 50000],
+    ["Dad paid back 750", "income", "Dad paid back", 75000],
+    ["Dad lent me 200", "income", "Dad lent me", 20000],
+    ["I returned 500 to Dad", "expense", "I returned to Dad", 50000],
+    ["cook salary 4500", "expense", "cook salary", 450000],
   ])("%s", (text, kind, title, amountMinor) => {
     expect(read(text)).toEqual({ kind, title, amountMinor, date: today })
   })
@@ -51,6 +55,10 @@ describe("money", () => {
     ["uber 15 on 3/2", "IN", "2026-02-03"],
     ["uber 15 on 3/2", "US", "2026-03-02"],
     ["uber 15,00 3.2.", "DE", "2026-02-03"],
+    ["uber 15,00 am 3.2.", "DE", "2026-02-03"],
+    ["uber 15 gestern", "DE", "2026-03-10"],
+    ["uber yday evening 15", "IN", "2026-03-10"],
+    ["uber 15 rs 2 days back", "IN", "2026-03-09"],
   ])("%s in %s lies in the past", (text, countryCode, date) => {
     expect(read(text, { countryCode })).toEqual({
       kind: "expense",
@@ -58,6 +66,16 @@ describe("money", () => {
       amountMinor: 1500,
       date,
     })
+  })
+
+  test.each([
+    ["milk 95p", "GB", 95],
+    ["5p bag", "GB", 5],
+    ["coffee 3€50", "DE", 350],
+    ["water 40 x 2", "IN", undefined],
+    ["max out 401k", "US", undefined],
+  ])("%s in %s has the amount %s", (text, countryCode, amountMinor) => {
+    expect(read(text, { countryCode }).amountMinor).toBe(amountMinor)
   })
 
   test("reads back any amount as its country writes it", () => {
@@ -96,7 +114,8 @@ describe("tasks", () => {
   test.each(
     `read chapter 12|buy 2 apples|room 204|call 9876543210|plumber +91 98765 43210|run 5 km|5k run
     12 eggs|1/2 kg sugar|taxes 2026|pay Ravi 500|buy sun cream|call May|march 20 km|SAT prep
-    movie night|walk for 30 minutes|send weekly report|meet on the 3rd floor`.split(/\||\n */)
+    movie night|walk for 30 minutes|send weekly report|meet on the 3rd floor
+    month end report|seat 12a`.split(/\||\n */)
   )("%s stays whole", text => {
     expect(read(text)).toEqual({ kind: "task", title: text })
   })
@@ -112,8 +131,33 @@ describe("tasks", () => {
     ["Submit report by Monday", "Submit report", "2026-03-16"],
     ["haircut sat", "haircut", "2026-03-14"],
     ["dentist jan 12", "dentist", "2027-01-12"],
+    ["call home tomo evening", "call home", "2026-03-12", "18:00"],
+    ["cab 5 am tomo", "cab", "2026-03-12", "05:00"],
+    ["call home tomorrow morning 8", "call home", "2026-03-12", "08:00"],
+    ["call home in the evening on friday", "call home", "2026-03-13", "18:00"],
+    ["movie night tomorrow 8pm", "movie night", "2026-03-12", "20:00"],
+    ["parents evening 24th March 5.30pm", "parents evening", "2026-03-24", "17:30"],
+    ["send report by eod", "send report", today],
+    ["send report eod friday", "send report", "2026-03-13"],
+    ["send report by end of week", "send report", "2026-03-13"],
+    ["pay fees by month end", "pay fees", "2026-03-31"],
+    ["haircut next week thursday", "haircut", "2026-03-19"],
+    ["renew pass in a fortnight", "renew pass", "2026-03-25"],
+    ["pub friday half 7", "pub", "2026-03-13", "19:30"],
+    ["leave at quarter to 4", "leave", today, "15:45"],
+    ["leave at quarter to 1", "leave", today, "12:45"],
+    ["vet thurs 5:30p", "vet", "2026-03-12", "17:30"],
+    ["vet friday 10a", "vet", "2026-03-13", "10:00"],
+    ["vet tomorrow 18h", "vet", "2026-03-12", "18:00"],
+    ["Arzt am Montag um 14.30 Uhr", "Arzt", "2026-03-16", "14:30"],
+    ["Arzt 20. März 10:00", "Arzt", "2026-03-20", "10:00"],
   ])("%s", (text, title, date, time = undefined) => {
     expect(read(text)).toEqual({ kind: "task", title, date, time })
+  })
+
+  test.each([8, 9, 11, 14])("next week is the chip’s day on %i March", date => {
+    const now = new Date(2026, 2, date)
+    expect(read("call home next week", { now }).date).toBe(comingDays(dayOf(now))[2].value)
   })
 })
 
@@ -127,6 +171,8 @@ describe("reminders", () => {
     ["remind me in 20 minutes about the oven", "the oven", "2026-03-11 10:50"],
     ["REMIND ME TO CALL DAD TONIGHT", "CALL DAD", "2026-03-11 20:00"],
     ["remind me to stretch", "stretch", "2026-03-11 11:00"],
+    ["wake me up at 6", "wake me up", "2026-03-12 06:00"],
+    ["Yoga jeden Dienstag 18 Uhr", "Yoga", "2026-03-17 18:00 weekly"],
   ])("%s", (text, title, ring) => {
     const [date, time, repeat] = ring.split(" ")
     expect(read(text)).toEqual({ kind: "reminder", title, date, time, repeat })
@@ -140,6 +186,13 @@ describe("reminders", () => {
       date: "2026-03-15",
     })
   })
+
+  test.each(["sip 45 every month on 5th", "gym 45/month", "tv licence 45 yearly"])(
+    "%s is a bill",
+    text => {
+      expect(read(text)).toMatchObject({ kind: "reminder", amountMinor: 4500 })
+    }
+  )
 
   test("the 31st survives a short first month", () => {
     expect(read("back up every month on the 31st", { now: new Date(2026, 3, 2) })).toMatchObject({

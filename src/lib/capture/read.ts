@@ -12,11 +12,14 @@ const LINE_LIMIT = 500
 const MESSAGE_LIMIT = 2000
 
 const COMMANDS: [CaptureKind, RegExp][] = [
-  ["note", /^note(?: to self)?\s?(?:[:：]|[–—-]\s)/i],
+  ["note", /^(?:note(?: to self)?|notiz)\s?(?:[:：]|[–—-]\s)/i],
   ["task", /^(?:task|to-? ?do)\s?[:：]/i],
   ["expense", /^expense\s?[:：]/i],
   ["income", /^income\s?[:：]/i],
-  ["reminder", /^(?:please )?(?:remind me\b|(?:(?:set|add) (?:a )?)?reminder\b|remind(?=:| to ))/i],
+  [
+    "reminder",
+    /^(?:please )?(?:remind me\b|(?:(?:set|add) (?:a )?)?reminder\b|remind(?=:| to )|(?=wake me\b))/i,
+  ],
 ]
 const INVISIBLE = /[\0\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g
 const AFTER_REMIND_ME = /^(?:to|about|that|of|for)(?: |$)/i

@@ -1,6 +1,6 @@
-import { blank, spanOf } from "./spans"
+import { anyOf, blank, spanOf } from "./spans"
 import type { CaptureRepeat } from "./types"
-import { MONTH, WEEKDAY } from "./words"
+import { GERMAN_WEEKDAYS, MONTH, WEEKDAY } from "./words"
 
 export interface RepeatPhrase {
   repeat?: CaptureRepeat
@@ -10,6 +10,7 @@ export interface RepeatPhrase {
 }
 
 const EVERY = "\\b(?:of )?(?:every|each)"
+const PER = "(?<=\\d[^\\s\\w]?)(?: ?/ ?| per | a )"
 const UNSUPPORTED = new RegExp(
   `${EVERY} (?:(?:other|alternate|second|third|first|last|few|two|three|four|six|\\d+(?:st|nd|rd|th)?) ` +
     `(?:(?:min|minute|hour|hr|day|week|month|year)s?|${WEEKDAY})|hour|weekday|fortnight|quarter|` +
@@ -19,10 +20,10 @@ const UNSUPPORTED = new RegExp(
 
 // A weekday or date stays in the line, to be read as the first day.
 const PHRASES = Object.entries({
-  daily: `${EVERY} day\\b|\\bonce a day\\b|${EVERY}(?= (?:morning|afternoon|evening|night)\\b)`,
-  weekly: `(?:${EVERY}|\\bonce a) week\\b|${EVERY}(?= (?:${WEEKDAY}|weekend)s?\\b)|(?<=\\bon [a-z]{3,6}day)s\\b`,
-  yearly: `(?:${EVERY}|\\bonce a) year\\b|${EVERY}(?= (?:\\d+\\w* (?:of )?${MONTH}\\b|${MONTH} \\d))`,
-  monthly: `(?:${EVERY}|\\bonce a) month\\b|${EVERY}(?= \\d\\d?(?:st|nd|rd|th)\\b)`,
+  daily: `${EVERY} day\\b|\\b(?:once a day|jeden tag)\\b|${EVERY}(?= (?:morning|afternoon|evening|night)\\b)`,
+  weekly: `(?:${EVERY}|\\bonce a) week\\b|${EVERY}(?= (?:${WEEKDAY}|weekend)s?\\b)|(?<=\\bon [a-z]{3,6}day)s\\b|\\bjeden(?= ${anyOf(GERMAN_WEEKDAYS)})`,
+  yearly: `(?:${EVERY}|\\bonce a) year\\b|${PER}(?:year|yr)\\b(?! ago)|${EVERY}(?= (?:\\d+\\w* (?:of )?${MONTH}\\b|${MONTH} \\d))`,
+  monthly: `(?:${EVERY}|\\bonce a) month\\b|${PER}mo(?:nth)?\\b(?! ago)|${EVERY}(?= \\d\\d?(?:st|nd|rd|th)\\b)`,
 }).map(([repeat, source]) => ({
   repeat: repeat as CaptureRepeat,
   pattern: new RegExp(source, "i"),

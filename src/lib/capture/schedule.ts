@@ -2,8 +2,8 @@ import { addDays, dayOf, instantAt, splitWallClock } from "@/lib/dates/days"
 import { occurrencesAfter } from "@/lib/reminders/repeat"
 import { MORNING, suggestedTime } from "@/lib/reminders/timing"
 
-import type { Capture, CaptureRepeat } from "./types"
-import type { NamedDay, When } from "./when"
+import type { Capture, CaptureRepeat, NamedDay } from "./types"
+import type { When } from "./when"
 
 export const END_OF_DAY = "23:59"
 // A date this close ahead is a plan, and not a payment from almost a year ago.

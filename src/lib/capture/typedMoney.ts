@@ -21,6 +21,7 @@ export interface TypedMoney {
 }
 
 const AFTER_LABEL = new RegExp(`\\b(?:${NUMBERED}|flight \\w\\w)(?:[.:#]| is)? *$`, "i")
+const BEFORE_LABEL = /^ (?:pnr|status|timings?|timetable|schedule)\b/i
 const AFTER_SERIES = new RegExp(`\\b${ORDERED}[.:#]? *$`, "i")
 const BEFORE_UNIT = new RegExp(`^ ?${UNIT}(?![\\w&'’-])`, "i")
 const OPENS_ERRAND = new RegExp(
@@ -39,12 +40,13 @@ const PAYS_OUT = /^[\s\0]*(?:to )?(?:pay|send|give)\b/i
 const PAID = /\b(?:spent|paid|bought|gave|sent|lent|donated|ordered|purchased|debited|cost)\b/i
 const RECEIVED = either(
   /\b(?:rec(?:ei|ie)ved|earned|credited|landed|refunded|reimbursed|sold|won|got paid)\b/,
-  /\b(?:paid|gave|sent) me\b/,
+  /\b(?:(?:re)?paid|gave|sent|lent|transferred|wired|(?:venmo|zelle|paypal|gpay)['’e]?d) me\b/,
+  /\b(?:borrowed|made) \0|^(?!i |we )\w+ (?:returned|repaid|paid back) \0+(?![\0 ]*to\b)/,
   /\bgot (?:back )?\0/
 )
 const EARNINGS = new RegExp(
   `\\b${anyOf(`salary wages? paycheck paycheque income bonus refund cashback dividends? interest
-    stipend pension reimbursement freelance commission`)}\\b|\\bgift[\\s\\0]+from\\b`,
+    stipend pension reimbursement freelance commission child\\sbenefit gehalt lohn kindergeld`)}\\b|\\bgift[\\s\\0]+from\\b`,
   "i"
 )
 const PAID_TO_OTHERS = /\b(?:maid|driver|cook|nanny|staff|loan|card|mortgage)\b/i
@@ -53,19 +55,20 @@ const OPENING_COMMAND = new RegExp(`^[\\s\\0]*(?:(?:i|we|just) )*${COMMAND}\\b`,
 const CLOSING_COMMAND = new RegExp(`\\b${COMMAND}[\\s\\0]*$`, "i")
 const OPENING_LINK = /^[\s\0]*\0 *(?:on|for|at|to|from|as|in) /i
 
-function couldBeAmount({ numeral, currency, scale, before, after }: Figure): boolean {
+function couldBeAmount({ numeral, currency, scale, written, before, after }: Figure): boolean {
   if (currency) return true
-  if (BEFORE_UNIT.test(after)) return false
+  if (BEFORE_UNIT.test(after) || /^401k$/i.test(written)) return false
   if (scale > 0) return !DISTANCE.test(before + after)
   const isPhoneNumber =
     /^0\d|^\d{10}/.test(numeral) || /^ \d{3}/.test(after) || /(?:\d{3}|\+\d+) $/.test(before)
   return !isPhoneNumber
 }
 
-function isLabel({ numeral, currency, scale, sign, before }: Figure): boolean {
+function isLabel({ numeral, currency, scale, sign, before, after }: Figure): boolean {
   if (currency || scale || sign) return false
   return (
     AFTER_LABEL.test(before) ||
+    BEFORE_LABEL.test(after) ||
     (parseInt(numeral, 10) < 100 && AFTER_SERIES.test(before) && !/[.,]\d\d/.test(numeral))
   )
 }
@@ -91,7 +94,7 @@ function likeliest(figures: Figure[]): Figure | undefined {
 const PRICE_OF = /^(?:fare|ticket|fee|bill)s?$/i
 const SEVERAL = "There is more than one amount here. Add them one by one, or set the total."
 
-/** A sum such as "120+45", or a list such as "chai 40 samosa 20". */
+/** A sum such as "120+45" or "40 x 2", or a list such as "chai 40 samosa 20". */
 function holdsSeveral(text: string, prices: Figure[]): boolean {
   const items = prices.filter(figure => {
     const word = figure.before.trimEnd().split(" ").at(-1) ?? ""
@@ -100,7 +103,7 @@ function holdsSeveral(text: string, prices: Figure[]): boolean {
     )
   })
   const marked = items.filter(figure => figure.currency)
-  return /\d(?:\+ ?| \+ )\d/.test(text) || (items.length > 1 && marked.length !== 1)
+  return /\d(?:\+ ?| [+x×*] )\d/.test(text) || (items.length > 1 && marked.length !== 1)
 }
 
 function directionOf({ sign }: Figure, words: string, isFromPayer: boolean): Direction {

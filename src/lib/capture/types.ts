@@ -4,6 +4,21 @@ export type Direction = "expense" | "income"
 export type CaptureKind = Direction | "task" | "reminder" | "note"
 export type CaptureRepeat = Exclude<Repeat, "none">
 
+/** A day as it was named, before it is known whether it lies ahead or behind. */
+export interface NamedDay {
+  day?: string
+  /** How often such a day comes round: "Friday" weekly, "the 5th" monthly, "5 May" yearly. */
+  cycle?: CaptureRepeat
+}
+
+export interface NamedTime {
+  time?: string
+  /** The evening's reading of an hour given without am or pm. */
+  laterTime?: string
+  /** The time comes from a word such as "evening". */
+  isRoughTime?: boolean
+}
+
 export interface CaptureContext {
   now: Date
   countryCode: string

@@ -6,17 +6,21 @@ export const MONTH = anyOf(`jan(?:uary)? feb(?:ruary)? mar(?:ch)? apr(?:il)? may
 export const WEEKDAY = anyOf(`sun(?:day)? mon(?:day)? tue(?:s|sday)? wed(?:nesday)?
   thu(?:rs?|rsday)? fri(?:day)? sat(?:urday)?`)
 
+export const GERMAN_WEEKDAYS = "sonntag montag dienstag mittwoch donnerstag freitag samstag"
+export const GERMAN_MONTHS =
+  "januar februar märz april mai juni juli august september oktober november dezember"
+
 /** Verbs that open something still to do. */
 export const ERRAND = anyOf(`add apply arrange ask attend bake book borrow bring build buy call
   cancel change charge chase check choose claim clean clear close collect compare complete confirm
-  contact cook create delete deliver deposit discuss dispute do don['’]?t donate download draft
-  drink drive drop eat edit email feed fetch file fill find finish fix follow get give go install
-  invest invite join keep learn leave lend listen look mail make meditate meet merge message move
-  must need open order organi[sz]e pack pay pick ping plan play post practi[cs]e prepare print put
-  read register remember remind remove renew repay replace reply request research reserve return
-  review revise ring run save scan schedule see sell send set settle share should sign solve sort
-  start study submit swim take talk tell test text top transfer try update upgrade upload verify
-  visit wake walk wash watch withdraw write`)
+  contact cook(?!\\s(?:salary|wage)) create delete deliver deposit discuss dispute do don['’]?t
+  donate download draft drink drive drop eat edit email feed fetch file fill find finish fix follow
+  get give go install invest invite join keep learn leave lend listen look mail make meditate meet
+  merge message move must need open order organi[sz]e pack pay pick ping plan play post practi[cs]e
+  prepare print put read register remember remind remove renew repay replace reply request research
+  reserve return review revise ring run save scan schedule see sell send set settle share should
+  sign solve sort start study submit swim take talk tell test text top transfer try update upgrade
+  upload verify visit wake walk wash watch weigh withdraw write`)
 
 /** Words after which a number names something. */
 export const NUMBERED = anyOf(`account apartment apt batch bp bug build cabin channel code desk

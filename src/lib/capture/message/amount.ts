@@ -2,7 +2,8 @@ import type { Figure } from "../figures"
 
 const STANDING_BEFORE =
   /(?:bal(?:ance)?|\blimit|\blmt|\boutstanding|\bavailable|\bdue)\b(?:[^\d\n.;]|\.(?! [A-Z][a-z]))*$/i
-const EXTRA_BEFORE = /\b(?:fees?|charges|cost|vat|tax|commission|levy)\b(?: of| is| was)?[\s:,.]*$/i
+const EXTRA_BEFORE =
+  /\b(?:fees?|charges|cost|vat|tax|commission|levy|over|above|exceeding)\b(?: of| is| was)?[\s:,.]*$/i
 const MOVED_SINCE = /(?:bal|limit).*\b(?:debited|credited|paid|spent|sent|received|for)\b[^\d]*$/i
 const STANDING_AFTER = /^ (?:is (?:your|the) .{0,20}(?:bal|limit)|available(?! (?:bal|li|cr)))/i
 const NUMBER_BEFORE = /\b(?:a\/c|acc?t?|account|card|ending(?: in| with)?|no|ref|id)[\s.:#]*$/i

@@ -25,6 +25,7 @@ const UPCOMING = everywhere(
   either(
     /\b(?:will|shall|would|to|may|can|not)(?: \w+)? (?:be|get|been) (?:auto(?:matically)?[- ]?)?\w+/,
     /\b(?:scheduled (?:for|on|to)|is scheduled|upcoming|is blocked in)\b/,
+    /(?:\bwill|['’]ll) (?:take|collect|debit|charge|leave|go out|come out)\b/,
     /\b(?:mandate|autopay)\b.{0,80}\b(?:created|registered|set up|revoked|for processing)\b/
   )
 )
@@ -62,7 +63,7 @@ const DONE: [RegExp, Direction][] = [
     "income",
   ],
   [
-    /\b(?:debited|spent|paid|sent|withdrawn|withdrew|deducted|charged|transferr?ed|bought|purchased)\b/i,
+    /\b(?:debited|spent|paid|sent|withdrawn|withdrew|deducted|charged|transferr?ed|bought|purchased|left your)\b/i,
     "expense",
   ],
 ]
@@ -78,7 +79,7 @@ const IMPLIED: [RegExp, Direction][] = [
   ],
 ]
 const PAYMENT =
-  /\b(?:payment|transaction|txn|trx|used|using|(?:re)?charge|spending|transfer|on card)\b/i
+  /\b(?:payment|transaction|txn|trx|used|using|(?:re)?charge|chrg|spending|transfer|on card)\b/i
 
 function earliest(text: string, rules: [RegExp, Direction][]): Direction | undefined {
   return rules

@@ -1,5 +1,6 @@
 import { parseDates } from "../calendar"
-import { dayIn, type NamedDay } from "../when"
+import type { NamedDay } from "../types"
+import { dayIn } from "../when"
 import { MONTH } from "../words"
 
 const YEAR = "(?:20\\d\\d|\\d\\d)(?![\\d:]|[.,]\\d)"
@@ -11,6 +12,7 @@ const DATE = new RegExp(
     `\\b\\d\\d?(?:st|nd|rd|th)?[-/ ]?${MONTH}(?![a-z])(?:[-/](?:20)?\\d\\d|,? ?${YEAR})?`,
     `\\b${MONTH} \\d\\d?(?:st|nd|rd|th)?\\b(?:,? 20\\d\\d)?`,
     "(?<=\\b(?:on|by) )\\d\\d?[-/]\\d\\d?(?![\\d/-])",
+    "(?<=\\bon )\\d\\d?\\.\\d\\d?(?=\\.)",
     "\\b(?:yesterday|tomorrow)\\b",
   ].join("|"),
   "gi"

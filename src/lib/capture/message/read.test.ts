@@ -83,6 +83,32 @@ test.each([
   expect(notice).toMatch(reason)
 })
 
+test.each([
+  [
+    "US",
+    "A purchase over $1.00 was made: $37.42 at Lotus with your card ending in 0098",
+    "expense",
+    3742,
+  ],
+  ["US", "A chrg or hold for $14.99 was placed on your card (3321) at Lotus.", "expense", 1499],
+  ["GB", "£45.00 has left your account ending 3302 to Lotus. Balance £310.22", "expense", 4500],
+  ["DE", "Kartenzahlung über 42,17 EUR bei Lotus. Kontostand: 1.204,55 EUR", "expense", 4217],
+  ["DE", "Ihre Karte *4412 wurde mit 59,90 EUR bei Lotus belastet.", "expense", 5990],
+  ["DE", "Du hast 15,00 € von Lotus erhalten", "income", 1500],
+])("in %s, %s", (countryCode, text, kind, amountMinor) => {
+  expect(read(text, { countryCode })).toMatchObject({ kind, amountMinor, title: "Lotus" })
+})
+
+test.each([
+  ["GB", "Your bill of £28.50 is ready. We'll take it by Direct Debit on or after 18 March."],
+  ["DE", "Ihre TAN für die Überweisung über 300,00 EUR lautet 481516"],
+  ["DE", "Ihre Zahlung über 79,00 € bei Lotus wurde abgelehnt."],
+  ["DE", "Der Betrag von 49,99 € wird am 15.03. von Ihrem Konto abgebucht."],
+  ["DE", "Ihr Kontostand beträgt 1.530,22 EUR"],
+])("in %s, %s moves no money", (countryCode, text) => {
+  expect(read(text, { countryCode })).toMatchObject({ kind: "task", title: text })
+})
+
 test("a balance is never the amount, even when the owner insists", () => {
   const text = "The available balance in your a/c XX4821 is Rs 9,120.55"
   expect(read(text).kind).toBe("task")

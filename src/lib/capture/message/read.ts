@@ -8,6 +8,7 @@ import type { Capture, CaptureContext } from "../types"
 import { movedFigure } from "./amount"
 import { classify, type NoTransaction } from "./classify"
 import { daysIn } from "./days"
+import { inEnglish } from "./german"
 import { findPayee } from "./payee"
 import { isMessage, withoutAdvice } from "./recognise"
 
@@ -29,10 +30,11 @@ export function readMessage(
 ): Capture | undefined {
   // Some banks write in styled letters, or pad with spaces.
   const plain = text.normalize("NFKC").replace(/\s+/g, space => (space.includes("\n") ? "\n" : " "))
-  const facts = withoutAdvice(plain)
+  const english = inEnglish(plain)
+  const facts = withoutAdvice(english)
   const figures = findFigures(facts, country)
   const priced = figures.filter(figure => figure.currency)
-  if (!isMessage(plain, priced.length > 0)) return undefined
+  if (!isMessage(english, priced.length > 0)) return undefined
 
   const verdict = classify(facts)
   const figure = movedFigure(figures)
