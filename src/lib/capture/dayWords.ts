@@ -23,7 +23,7 @@ const FRIDAY = 5
 const ENDS_PHRASE = "(?= *(?:$|[^a-z ]|(?:at|to|for|about|in|rs)\\b))"
 const DAY_OF_MONTH = new RegExp(
   "\\b(?:(?:due )?(?:on|by|before|due) (?:the )?|(?:(?:on )?[a-z]{3,6}day )?the |(?<=\\0 ?)|(?=\\w+ \\0))" +
-    "(?:([1-9]|[12]\\d|3[01])(?:st|nd|rd|th)|last day(?= \\0)|(?<=\\0 (?:on )?(?:the )?)last day)(?: of (?:the|this) month|(?: of)? (next month))?" +
+    "(?:([1-9]|[12]\\d|3[01])(?:st|nd|rd|th)|(?:last day|end)(?= \\0)|(?<=\\0 (?:on )?(?:the )?)last day)(?: of (?:the|this) month|(?: of)? (next month))?" +
     ENDS_PHRASE,
   "i"
 )
@@ -54,7 +54,9 @@ const EXACT: Rule[] = [
   [word(`(${WEEKDAY}) (?:of )?next week|next week,? (?:on )?(${WEEKDAY})`), dayNextWeek],
   [word(`(0?[1-9]|[12]\\d|3[01])\\. ?(${anyOf(GERMAN_MONTHS)})(?: (20\\d\\d))?`), germanDate],
   [word("übermorgen|day after (?:tomo|tmrw?)"), daysOn(2)],
-  [word("tomo|tomoz|tmw|2moro|tomorow|tommorr?ow|(?<!guten |heute |am )morgen"), daysOn(1)],
+  // With a capital, it is a name.
+  [new RegExp(word("tomo").source), daysOn(1)],
+  [word("tomoz|tmw|2moro|tomorow|tommorr?ow|(?<!guten |heute |am )morgen"), daysOn(1)],
   [word("heute"), daysOn(0)],
   [word("y['’]?day|gestern"), daysOn(-1)],
   [word("vorgestern"), daysOn(-2)],

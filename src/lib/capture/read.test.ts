@@ -115,7 +115,7 @@ describe("tasks", () => {
     `read chapter 12|buy 2 apples|room 204|call 9876543210|plumber +91 98765 43210|run 5 km|5k run
     12 eggs|1/2 kg sugar|taxes 2026|pay Ravi 500|buy sun cream|call May|march 20 km|SAT prep
     movie night|walk for 30 minutes|send weekly report|meet on the 3rd floor
-    month end report|seat 12a`.split(/\||\n */)
+    month end report|seat 12a|call Tomo`.split(/\||\n */)
   )("%s stays whole", text => {
     expect(read(text)).toEqual({ kind: "task", title: text })
   })
@@ -150,6 +150,9 @@ describe("tasks", () => {
     ["vet friday 10a", "vet", "2026-03-13", "10:00"],
     ["vet tomorrow 18h", "vet", "2026-03-12", "18:00"],
     ["Arzt am Montag um 14.30 Uhr", "Arzt", "2026-03-16", "14:30"],
+    ["Kino heute Abend 8 Uhr", "Kino", today, "20:00"],
+    ["Kino morgen Abend", "Kino", "2026-03-12", "18:00"],
+    ["call home after 5pm", "call home", today, "17:00"],
     ["Arzt 20. März 10:00", "Arzt", "2026-03-20", "10:00"],
   ])("%s", (text, title, date, time = undefined) => {
     expect(read(text)).toEqual({ kind: "task", title, date, time })
@@ -171,6 +174,7 @@ describe("reminders", () => {
     ["remind me in 20 minutes about the oven", "the oven", "2026-03-11 10:50"],
     ["REMIND ME TO CALL DAD TONIGHT", "CALL DAD", "2026-03-11 20:00"],
     ["remind me to stretch", "stretch", "2026-03-11 11:00"],
+    ["back up end of every month", "back up", "2026-03-31 09:00 monthly"],
     ["wake me up at 6", "wake me up", "2026-03-12 06:00"],
     ["Yoga jeden Dienstag 18 Uhr", "Yoga", "2026-03-17 18:00 weekly"],
   ])("%s", (text, title, ring) => {

@@ -36,7 +36,10 @@ const withLetter: Reader = ([, hour, minute, letter]) => ({
   time: clock((+hour % 12) + (/p/i.test(letter) ? 12 : 0), +minute),
 })
 
+const afterNoon: Reader = ([, hour, minute = 0]) => ({ time: clock((+hour % 12) + 12, +minute) })
+
 const RULES: [RegExp, Reader][] = [
+  [phrase(`(?:abend|nachmittag)s? (?:um )?${FULL_HOUR}(?:[.:]${MINUTE})? ?uhr`), afterNoon],
   [phrase(`${FULL_HOUR}(?:[.:]${MINUTE})? ?uhr`), asWritten],
   [phrase(`${AFTER_DAY}(?![1-6]h)${FULL_HOUR}h${MINUTE}?`), asWritten],
   [phrase(`${HOUR}:${MINUTE}([ap])(?!\\.m)`), withLetter],
@@ -48,6 +51,10 @@ const RULES: [RegExp, Reader][] = [
   [phrase(`quarter past ${HOUR}`), ([, hour], line) => likelyTime(+hour, 15, line)],
   [phrase(`quarter to ${HOUR}`), ([, hour], line) => likelyTime(+hour - 1, 45, line)],
   [phrase(`${AFTER_PART_OF_DAY}${HOUR}$`), ([, hour], line) => likelyTime(+hour, 0, line)],
+  [
+    phrase("(?<=(?:heute|morgen|tag|mittwoch) )abend(?!.*\\d)"),
+    () => ({ time: "18:00", isRoughTime: true }),
+  ],
 ]
 
 /** A time in words that chrono doesn't read. */

@@ -17,7 +17,7 @@ export interface When extends NamedDay, NamedTime {
 }
 
 const LEAD_IN =
-  /(?:\b(?:on|by|at|for|due|before|until|till|around|starting|from|in|the|coming|eod|bis|um|(?<!(?:^| )(?:i|\d\d?|\d\d?[:.]\d\d) )am) +|@ ?)+$/i
+  /(?:\b(?:on|by|at|for|due|before|after|until|till|around|starting|from|in|the|coming|eod|bis|um|(?<!(?:^| )(?:i|\d\d?|\d\d?[:.]\d\d) )am) +|@ ?)+$/i
 const DEADLINE = /^(?:by|due|before|until|till|bis)\b/i
 const PARTS_OF_DAY: [RegExp, string][] = [
   [/morning/i, "09:00"],

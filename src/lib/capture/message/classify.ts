@@ -56,6 +56,7 @@ const DONE: [RegExp, Direction][] = [
   [/\bcredited (?:in)?to (?:the )?beneficiary|\breceived your payment\b/i, "expense"],
   [/\bwe(?: have|['’]ve)? received\b|\bhas received .{0,25}from your\b/i, "expense"],
   [/\bbeneficiary\b.{0,40} has received\b/i, "expense"],
+  [/\b(?:left|cleared from) your\b|\bcheck #?\d+ for\b.{0,20}\b(?:posted|cleared)\b/i, "expense"],
   [/\binterest\b.{0,25} paid\b/i, "income"],
   [/\byour payment\b.{0,60}\breceived\b/i, "expense"],
   [
@@ -63,7 +64,7 @@ const DONE: [RegExp, Direction][] = [
     "income",
   ],
   [
-    /\b(?:debited|spent|paid|sent|withdrawn|withdrew|deducted|charged|transferr?ed|bought|purchased|left your)\b/i,
+    /\b(?:debited|spent|paid|sent|withdrawn|withdrew|deducted|charged|transferr?ed|bought|purchased)\b/i,
     "expense",
   ],
 ]
