@@ -54,7 +54,10 @@ const DONE: [RegExp, Direction][] = [
     "income",
   ],
   [/\bcredited (?:in)?to (?:the )?beneficiary|\breceived your payment\b/i, "expense"],
-  [/\bwe(?: have|['’]ve)? received\b|\bhas received .{0,25}from your\b/i, "expense"],
+  [
+    /\bwe(?: have|['’]ve)? received\b(?! your (?:transfer|deposit))|\bhas received .{0,25}from your\b/i,
+    "expense",
+  ],
   [/\bbeneficiary\b.{0,40} has received\b/i, "expense"],
   [/\b(?:left|cleared from) your\b|\bcheck #?\d+ for\b.{0,20}\b(?:posted|cleared)\b/i, "expense"],
   [/\binterest\b.{0,25} paid\b/i, "income"],

@@ -92,6 +92,7 @@ test.each([
   ],
   ["US", "A chrg or hold for $14.99 was placed on your card (3321) at Lotus.", "expense", 1499],
   ["US", "Check 1042 for $120.00 to Lotus has cleared from your account x2231", "expense", 12000],
+  ["US", "We received your transfer of $500.00 from Lotus into Savings x4410", "income", 50000],
   ["GB", "£45.00 has left your account ending 3302 to Lotus. Balance £310.22", "expense", 4500],
   ["DE", "Kartenzahlung über 42,17 EUR bei Lotus. Kontostand: 1.204,55 EUR", "expense", 4217],
   ["DE", "Ihre Karte *4412 wurde mit 59,90 EUR bei Lotus belastet.", "expense", 5990],

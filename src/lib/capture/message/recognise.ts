@@ -15,7 +15,7 @@ const TRAITS = [
   /https?:|\bt&c|\b(?:use code|apply now|pre-?approved|congratulations|up ?to|offer|hurry|(?:and|&) get|valid till)\b|[%\d] off\b.{8}/i,
 ]
 
-const ENQUIRY = /^(?:ask|call|check|dispute|email|find|tell) /i
+const ENQUIRY = /^(?:ask|call|check(?! #?\d+ for)|dispute|email|find|tell) /i
 
 export function isMessage(text: string, namesCurrency: boolean): boolean {
   const wordCount = text.split(/\s+/).length
