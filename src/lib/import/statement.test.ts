@@ -54,6 +54,37 @@ const LAYOUTS = {
     2026-03-02 09:15:00,Bakery,-4.50,0.00,95.50
     2026-03-13 23:59:00,Acme,1200.00,0.00,1295.50
     2026-03-14 00:01:00,Books,-29.00,1.00,1265.50`,
+  "flags in a column that is headed as one side": `Date,Details,Credit
+    2026:03:02,Bakery,4.50Dr
+    2026:03:13,Acme,1200.00Cr
+    2026:03:14,Books,30.00Dr`,
+  "dated balances and turnovers": `Data,Aprašymas,Ref,Suma,D/K
+    2026-03-01,Likutis pradžiai,,100.00,K
+    2026-03-02,Bakery,,4.50,D
+    2026-03-13,Acme,,1200.00,K
+    2026-03-14,Books,,30.00,D
+    2026-03-31,Apyvarta,,34.50,D
+    2026-03-31,,Endsaldo,1265.50,K`,
+  "a yes or no under Pending": `Date,Label,Member name,Amount,Pending
+    2026-03-02,Bakery,Al,-4.50,false
+    2026-03-13,Acme,Bo,1200.00,false
+    2026-03-14,Books,Al,-30.00,false
+    2026-03-15,Taxi,Bo,-9.00,true`,
+  "a row with neither booking date nor balance": `Bakery;2026-03-02;2026-03-03;-4,50;95,50
+    Acme;2026-03-13;2026-03-13;1200,00;1295,50
+    Books;2026-03-14;2026-03-16;-30,00;1265,50
+    Taxi;2026-03-15;-;-9,00;-`,
+  "an empty amount column beside fees": `Date,Details,Amount,Balance,Fees,Target amount
+    2026-03-02,Bakery,-4.50,10.00,0,
+    2026-03-13,Acme,1200.00,9.00,1.00,
+    2026-03-14,Books,-30.00,70.00,0,`,
+  "a currency that is that of purchases abroad": `Date,Details,Currency,Foreign,Amount,Balance
+    2026-03-02,Bakery,USD,5.00,-4.50,95.50
+    2026-03-13,Acme,EUR,,1200.00,1295.50
+    2026-03-14,Books,EUR,30.00,-30.00,1265.50`,
+  "an unnamed balance with gaps": `2026-03-02,Bakery,-4.50,95.50
+    2026-03-13,Acme,1200.00,1250.25
+    2026-03-14,Books,-30.00,1100.75`,
   "no header": `2026-03-02,101,Bakery,4.50,,95.50
     2026-03-13,0,Acme,,1200.00,1295.50
     2026-03-14,102,Books,30.00,,1265.50`,
@@ -146,6 +177,10 @@ describe("questions", () => {
   test.each([
     ["mixed currencies", "Date,Amount,Currency\n2026-03-02,-2,EUR\n2026-03-03,-300,JPY"],
     [
+      "a balance for each currency",
+      "Date,Currency,Amount,Balance\n2026-03-02,EUR,-2,8\n2026-03-03,EUR,-3,5\n2026-03-04,USD,-1,9\n2026-03-05,USD,-4,5",
+    ],
+    [
       "amounts split by their comma",
       "Date,Note,Amount\n2026-03-02,Tea,-2,50\n2026-03-03,Bus,-3,10",
     ],
@@ -207,9 +242,9 @@ describe("rows", () => {
   })
 
   test("the note names the other party, beside the file's category and account", async () => {
-    const { rows } = await read(`Date,Wallet,Category,Payer,Payee,Memo,Amount
-      2026-03-01,Bank,Food,Me,Bakery,Rolls,-2
-      2026-03-02,Bank,Work,Acme,Me,,90`)
+    const { rows } = await read(`Date,Wallet,Category group,Category,Payer,Payee,Memo,Amount
+      2026-03-01,Bank,Daily,Food,Me,Bakery,Rolls,-2
+      2026-03-02,Bank,Monthly,Work,Acme,Me,,90`)
     expect(rows).toMatchObject([
       { note: "Bakery · Rolls", category: "Food", account: "Bank" },
       { note: "Acme", category: "Work", account: "Bank" },

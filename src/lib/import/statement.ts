@@ -2,7 +2,7 @@ import { ignoreProgress, stageOf } from "@/lib/progress"
 
 import { decodeText } from "./decode"
 import { describeColumns, samplesOf } from "./statement/columns"
-import { keepCurrency } from "./statement/currencies"
+import { currencyAbove, keepCurrency } from "./statement/currencies"
 import { settleDateOrder } from "./statement/dateOrder"
 import { settleDecimalMark } from "./statement/decimalMark"
 import { readEntries } from "./statement/entries"
@@ -41,7 +41,11 @@ export async function readStatement(
     stageOf(report, 0.45, 0.95)
   )
   const signs = settleSigns(entries, roles.value, options.positiveIs)
-  const wanted = keepCurrency(signs.rows, options.currency)
+  const wanted = keepCurrency(
+    signs.rows,
+    currencyAbove(layout, columns, roles.value),
+    options.currency
+  )
   await report(1)
 
   const doubts: Doubt[] = []

@@ -39,20 +39,27 @@ export function isUnsettled(cell: string): boolean {
 }
 
 const BALANCE_LINE = oneOf(`
-  balance, opening balance, closing balance, beginning balance, starting balance, ending balance
-  initial balance, previous balance, final balance, balance forward, balance brought forward
-  balance carried forward, brought forward, carried forward, balance b f, balance c f, b f, c f
-  *saldo, saldo anterior, saldo inicial, saldo final, saldo do dia, saldo atual, saldo iniziale
-  saldo finale, saldo contabile, s a l d o, kontostand, alter kontostand, neuer kontostand, solde
-  solde initial, solde final, solde précédent, ancien solde, nouveau solde, входящий остаток
-  исходящий остаток, 期初余额, 期末余额, *繰越`)
-const MAY_BE_BALANCE = /balance|forward|[bc]\/f|s ?a ?l ?d ?o|solde|kontostand|остаток|余额|繰越/i
+  balance, balance forward, balance brought forward, balance carried forward, brought forward
+  carried forward, balance b f, balance c f, b f, c f, *saldo, s a l d o, kontostand, solde
+  zůstatek, zostatok, *egyenleg, likutis, atlikums, остаток, залишок, 期初余额, 期末余额, *繰越
+  turnover, apyvarta, apgrozījums, käive, оборот*`)
+const WHICH_BALANCE = anyOf(`
+  opening, closing, beginning, starting, ending, initial*, previous, final*, anterior, inicial, do dia
+  atual, iniziale, contabile, alter, neuer, précédent, ancien, nouveau, ingående, utgående, początkowe
+  końcowe, počáteční, počiatočný, konečný, nyitó, záró, pradžiai, pabaigai, sākuma, beigu, awal, akhir
+  входящий, исходящий, вхідний, вихідний`)
+const AS_OF_A_DAY = / (?:as of|as on|as at|au|al|am|vom) .*/
+// Spares nearly every row the slower test.
+const MAY_BE_BALANCE =
+  /balance|forward|[bc]\/f|s ?a ?l ?d ?o|solde|kontostand|stat[eo]k|egyenleg|liku[tm]|остаток|залишок|余额|繰越|turnover|apyvarta|apgroz|käive|оборот/i
 const TOTAL = anyOf(`*total*, sum, summe, gesamt*, totaal, razem, celkem, итого, 合计, 合計, 합계`)
 
-/** Whether a description is that of an opening or closing balance. */
+/** Whether a description is that of an opening or closing balance, or the turnover between them. */
 export function isBalanceLine(note: string): boolean {
   if (note.length > 50 || !MAY_BE_BALANCE.test(note)) return false
-  return BALANCE_LINE.test(plainWords(note).replace(/ (?:as of|as on|as at|au|al|am|vom) .*/, ""))
+  return BALANCE_LINE.test(
+    plainWords(note).replace(AS_OF_A_DAY, "").replace(WHICH_BALANCE, " ").trim()
+  )
 }
 
 export function isTotalLine(note: string): boolean {
@@ -61,7 +68,8 @@ export function isTotalLine(note: string): boolean {
 
 const SOUNDS_IN = anyOf(`
   salary, payroll, paycheck, wages, income, deposit, refund, cashback, dividend, thank you, thankyou
-  payment received, gehalt, lohn, gutschrift, salaris, salaire, nómina, sueldo, salário, stipendio
+  payment received, transfer from, interest earned, interest credit*
+  gehalt, lohn, gutschrift, salaris, salaire, nómina, sueldo, salário, stipendio
   lön, wynagrodzenie, pagamento recebido, su pago, estorno, gaji, зарплата, 工资, 退款, 給与, 급여`)
 const SOUNDS_OUT = anyOf(`
   purchase, withdrawal, pos, grocer*, supermar*, supermerc*, restaurant*, coffee, café, pharmacy, fuel

@@ -26,6 +26,7 @@ const TIME =
   /(?:^|[\sT,_:-]+?)(?:at |[上下]午 ?|오[전후] )?\d\d?:\d\d(?::\d\d(?:[.,:]\d+)?)?(?: ?[ap]\.?m\.?)?(?: ?(?:Z|UTC|Uhr|[A-Z]{1,3}[SDME]T|WIB))?(?: ?[+-]\d\d?:?(?:\d\d)?)?/i
 const NUMERIC =
   /^(?:[a-z]{2,9}\.?,? )?(\d{1,4}) ?[-./年년 ] ?(\d\d?) ?[-./月월' ] ?(\d{1,4})(?: ?[.日일]| ?[гr]\.?)?(?: ?\(.{1,9}\)| (?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|[ -]\d\d[.h]\d\d[.\d]*)?$/i
+const DAY_WITH_COLONS = /^(\d{4}):(\d\d):/
 const COMPACT = /^(\d{8})(?:[T ]?\d{6}(?:[.[].*)?)?$/
 const DAYS_IN_MONTH = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31]
 const SERIAL_OF_1970 = 25569
@@ -33,7 +34,8 @@ const DAY_MS = 86_400_000
 
 /** The day stays as written: no time or zone beside it moves it. */
 export function withoutTime(cell: string): string {
-  return cell.includes(":") ? cell.slice(0, 60).replace(TIME, "").trim() : cell
+  if (!cell.includes(":")) return cell
+  return cell.slice(0, 60).replace(DAY_WITH_COLONS, "$1-$2-").replace(TIME, "").trim()
 }
 
 /** Under a date heading, plain numbers count too: 240131, spreadsheet serials and Unix times. */

@@ -2,6 +2,7 @@ import type { ReportProgress } from "@/lib/progress"
 
 import { isBalanceLine, isTotalLine, isUnsettled, readFlag, type Flag } from "./cellWords"
 import { isSameHeader, type Layout } from "./layout"
+import { createPendingTest } from "./pending"
 import { entryDateIndex, isHeader } from "./rowKinds"
 import { createMoneyReader, type MoneyFormat } from "./rowMoney"
 import { createNoteReader, refitted } from "./rowText"
@@ -44,7 +45,7 @@ export async function readEntries(
   const money = createMoneyReader(format)
   const noteOf = createNoteReader(columns, roles)
   const flagOf = oncePerText(cell => (cell ? (readFlag(cell) ?? "unknown") : undefined))
-  const isPending = oncePerText(isUnsettled)
+  const isPending = createPendingTest(columns, roles)
   const entries: Entry[] = []
   let isInOtherTable = false
   let previous: StatementRow | undefined
@@ -67,7 +68,7 @@ export async function readEntries(
       const hasSlipped = cells.length > width && entryDateIndex(cells) >= 0
       return hasSlipped ? "extraCells" : "notEntry"
     }
-    if (isPending(dateCell ?? "") || isPending(cellOf(cells, "status") ?? "")) return "unsettled"
+    if (isUnsettled(dateCell ?? "") || isPending(cells)) return "unsettled"
     if (dateCell && /\d/.test(dateCell) && !isTotalLine(dateCell)) return "badDate"
     if (!note || cells.some(isTotalLine)) return "notEntry"
     // Some statements print each day once, and the balance shows that the row is a movement.
@@ -79,12 +80,15 @@ export async function readEntries(
     if (isInOtherTable) return "otherTable"
     const cells = all.length > width ? refitted(all, format, layout.separator) : all
     if (!cells) return "extraCells"
-    if (isPending(cellOf(cells, "status") ?? "")) return "unsettled"
+    if (isPending(cells)) return "unsettled"
     const amount = money.read(cells)
     if (typeof amount === "string") return cells.some(isBalanceLine) ? "balance" : amount
     const flag = amount.written.flag ?? flagOf(cellOf(cells, "direction") ?? "")
     const note = noteOf(cells, amount.minor > 0 && flag !== "out")
-    if (!isOwn && isBalanceLine(note)) return "balance"
+    const isBalance = note
+      ? isBalanceLine(note)
+      : cells.some((cell, index) => roles[index] === "ignore" && isBalanceLine(cell))
+    if (isBalance && !isOwn) return "balance"
 
     const account = cellOf(cells, "account")
     entries.push({

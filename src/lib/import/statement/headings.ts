@@ -50,7 +50,7 @@ export const HEADINGS = {
     billing, billed, account, net, netto, converted, settled, home, main, zaúčtovaná, rachunku, účtu
     счета, платежа, картки, חיוב, 入账, 记账, 实付, 人民币`),
   otherCurrency: anyOf(`
-    foreign, orig*, intl, international, local, fx, fremd*, ursprüng*, oorspr*, původní, étrang*
+    foreign, orig*, intl, international, local, fx, exchange, fremd*, ursprüng*, oorspr*, původní, étrang*
     外貨, 現地, 海外, 原币`),
   /** Numbers that are no movement of money, even when called an amount. */
   measure: anyOf(`
@@ -58,7 +58,7 @@ export const HEADINGS = {
     taux, курс, кэшбэк, бонус*`),
   identifier: anyOf(`
     id, no, nr, num, number, ref*, serial, check, cheque, chq, code, card, account, iban, bic, mcc
-    method, mode, *nummer, numéro, *referenz, *konto*, *rekening*, compte, cuenta, conta
+    method, mode, member, *holder, *nummer, numéro, *referenz, *konto*, *rekening*, compte, cuenta, conta
     *számlaszám*, номер, 号, 號, 번호`),
   kind: anyOf(`
     *type, *typ, tipo, tip, kind, sign, direction, indicator, sens, *art, vorgang, soort, mutatiesoort
@@ -67,10 +67,10 @@ export const HEADINGS = {
     payee, merchant, vendor, name, counter party, counterparty, beneficia*, recipient, partner*
     *empfänger*, *empfaenger*, begünstigter, beguenstigter, naam, handelaar, tegenpartij, tiers
     bénéficiaire, comercio, estabelecimento, mottagare, mottaker, saaja*, odbiorca, kontrahent*
-    název protiúčtu, получатель, контрагент, בית עסק, 交易对方, 对手, 户名, 商户, 场所, 店名, 가맹점`),
+    název protiúčtu, gavėjas, получатель, контрагент, בית עסק, 交易对方, 对手, 户名, 商户, 场所, 店名, 가맹점`),
   payer: anyOf(`payer, sender, auftraggeber, zahlungspflichtige*, avsändare, maksaja, nadawca`),
   description: anyOf(`
-    desc*, narrat*, particulars, detail*, title, item, summary, reason
+    desc*, narrat*, particulars, detail*, title, item, summary, reason, label, payment reference, vwz, основание
     *text, *tekst, beschreibung, verwendungszweck
     omschrijving*, libellé*, intitulé, concepto, detalle*, histórico, lançamento, título, causale
     dettagli, beskriv*, forklaring, rubrik, selitys, opis, tytuł*, popis, részletek, detalii, açıklama
@@ -92,7 +92,7 @@ export const HEADINGS = {
     to wallet, zielkonto, cuenta destino, conta destino, 转入账户`),
   currency: anyOf(`
     currency, ccy, curr, *währung, devise, moneda, divisa, moeda, valuta, munt*, waluta, měna, deviza*
-    валюта, 币种, 幣別, 通貨, 통화`),
+    valiuta, valuuta, валюта, 币种, 幣別, 通貨, 통화`),
   status: anyOf(`
     *status, state, statut, état, estado, stato, situação, stav, durum, статус, 状态, 狀態, 상태`),
 }

@@ -1,6 +1,7 @@
-import { isCurrency } from "./amounts"
+import { readAmount } from "./amounts"
 import { balanceChanges, fitBalance, type BalanceFit } from "./balance"
 import { says, type Column } from "./columns"
+import { currencyInHeading } from "./currencies"
 import { countWhere, ranked } from "./tally"
 import type { Finding } from "./types"
 
@@ -39,8 +40,16 @@ export function findMoneyColumns(columns: Column[]): Finding<MoneyPlan> & { isPr
   if (!best) return { value: {}, isGuess: true, isProven: false }
 
   const { plan, amounts, moves } = best
+  // Beside spending with some income, an unnamed column that is never negative is a balance.
+  const isBalanceLike = (rival: Trial): boolean =>
+    !isByName &&
+    plan.amount !== undefined &&
+    isMostlyOut(amounts) &&
+    amounts.some(amount => amount > 0) &&
+    rival.amounts.every(amount => amount > 0)
   const hasRival = rivals.some(
     rival =>
+      !isBalanceLike(rival) &&
       rival.moves === moves &&
       rival.along === best.along &&
       standingOf(rival.plan) >= standingOf(plan) &&
@@ -54,10 +63,6 @@ export function findMoneyColumns(columns: Column[]): Finding<MoneyPlan> & { isPr
     isGuess: hasRival || leavesMoney || (!isByName && isUnclearPair(best)),
     isProven: moves > 0,
   }
-}
-
-export function namesCurrency({ heading }: Column): boolean {
-  return heading.split(/[\s()[\]_]+/).some(word => word.length !== 2 && isCurrency(word))
 }
 
 function mayHoldMoney(column: Column): boolean {
@@ -84,7 +89,8 @@ function namedPlans(numeric: Column[], unnamed: Column[]): MoneyPlan[] {
   const alone = (column: Column): MoneyPlan => {
     const partner = partnerOf(column)
     const signs = new Set(column.values.filter(Boolean).map(value => Math.sign(value ?? 0)))
-    if (!partner && signs.size > 1) return { amount: column }
+    const flags = new Set(column.filled.flatMap(cell => readAmount(cell, ".")?.flag ?? []))
+    if (!partner && (signs.size > 1 || flags.size > 1)) return { amount: column }
     return outs.length
       ? { moneyOut: column, moneyIn: partner }
       : { moneyOut: partner, moneyIn: column }
@@ -118,16 +124,18 @@ function mostLikeMoney(trials: Trial[]): Trial[] {
 function standingOf({ amount, moneyOut, moneyIn }: MoneyPlan): number {
   const column = amount ?? moneyOut ?? moneyIn
   if (!column || !isNamed(column) || says(column, "otherCurrency")) return 0
-  const isOwn = says(column, "ownCurrency") || namesCurrency(column)
+  const isOwn = says(column, "ownCurrency") || currencyInHeading(column) !== undefined
   return (moneyOut && moneyIn ? 3 : 1) + Number(isOwn)
 }
 
 /** A fee counts only where the balance shows that it was charged on top of the amount. */
 function bestTrial(bare: MoneyPlan, balances: Column[], fee: Column | undefined): Trial {
+  const unchecked = trialOf(bare)
+  if (unchecked.covered === 0) return unchecked
   const checked = balances
     .filter(balance => !Object.values(bare).includes(balance))
     .flatMap(balance => [{ ...bare, balance }, ...(fee ? [{ ...bare, balance, fee }] : [])])
-  return ranked([bare, ...checked].map(trialOf), ({ moves, along }) => [moves, along])[0]
+  return ranked([unchecked, ...checked.map(trialOf)], ({ moves, along }) => [moves, along])[0]
 }
 
 function trialOf(plan: MoneyPlan): Trial {

@@ -1,9 +1,12 @@
-import { currencyKey, isCurrency, readAmount } from "./amounts"
-import { isUnsettled, readFlag } from "./cellWords"
+import { currencyKey, isCurrency } from "./amounts"
+import { readFlag } from "./cellWords"
 import { says, type Column } from "./columns"
+import { currencyInHeading } from "./currencies"
 import type { Layout } from "./layout"
-import { findMoneyColumns, namesCurrency } from "./moneyColumns"
+import { findMoneyColumns, type MoneyPlan } from "./moneyColumns"
 import { OWN_ROLES } from "./ownFormat"
+import { holdsStatuses } from "./pending"
+import { plainWords } from "./phrases"
 import { countWhere, ranked } from "./tally"
 import type { ColumnRole, Finding } from "./types"
 
@@ -29,16 +32,16 @@ export function settleRoles(
   const { amount, moneyOut, moneyIn } = money.value
   const main = amount ?? moneyOut ?? moneyIn
   if (amount) give("direction", directionColumn(free()))
-  const currency = main && !namesCurrency(main) ? currencyColumn(freeText(), main) : undefined
-  // Where one balance runs through all rows, changing currencies are those of purchases abroad.
-  const mixesCurrencies = main !== undefined && currenciesOf(main, currency).size > 1
-  if (!(mixesCurrencies && money.isProven)) give("currency", currency)
+  const currency = main && !currencyInHeading(main) ? currencyColumn(freeText(), main) : undefined
+  if (currency && !(money.isProven && isOfPurchasesAbroad(currency, money.value, free())))
+    give("currency", currency)
   for (const role of ["status", "category", "toAccount", "account"] as const) {
-    const [column] = freeText().filter(candidate => says(candidate, role))
-    give(role, column)
+    const named = freeText().filter(column => says(column, role))
+    // "Category" rather than "Category group".
+    give(role, named.find(({ heading }) => !plainWords(heading).includes(" ")) ?? named[0])
   }
   for (const column of noteColumns(free())) give("note", column)
-  if (!roles.includes("status")) give("status", freeText().find(holdsStatuses))
+  if (!roles.includes("status")) give("status", free().find(holdsStatuses))
 
   // Numbers past the last heading are the halves of amounts that a comma has split.
   const overflows =
@@ -80,10 +83,6 @@ function directionColumn(columns: Column[]): Column | undefined {
   ])[0]
 }
 
-function holdsStatuses({ topics, filled }: Column): boolean {
-  return topics.size === 0 && new Set(filled).size === 2 && filled.some(isUnsettled)
-}
-
 function currencyColumn(columns: Column[], amount: Column): Column | undefined {
   return ranked(
     columns.filter(
@@ -95,9 +94,14 @@ function currencyColumn(columns: Column[], amount: Column): Column | undefined {
   )[0]
 }
 
-function currenciesOf(amount: Column, currency: Column | undefined): Set<string> {
-  const names = currency?.filled ?? amount.filled.flatMap(it => readAmount(it, ".")?.currency ?? [])
-  return new Set(names.map(currencyKey))
+/** Whether the currency changes only where another column has the price that was paid in it. */
+function isOfPurchasesAbroad(currency: Column, plan: MoneyPlan, others: Column[]): boolean {
+  const isMixed = (cells: string[]): boolean => new Set(cells.map(currencyKey)).size > 1
+  const isCharged = (price: number, row: number): boolean =>
+    Object.values(plan).some(column => Math.abs(column?.values[row] ?? 0) === Math.abs(price))
+  const atHome = ({ values }: Column): string[] =>
+    currency.cells.filter((cell, row) => cell && (!values[row] || isCharged(values[row], row)))
+  return isMixed(currency.filled) && others.some(it => it.looksLikeMoney && !isMixed(atHome(it)))
 }
 
 function noteColumns(columns: Column[]): Column[] {
@@ -106,7 +110,7 @@ function noteColumns(columns: Column[]): Column[] {
       column.holds !== "dates" &&
       says(column, "description", "memo", "payee", "payer") &&
       (says(column, "memo") || column.holds !== "numbers") &&
-      (says(column, "description") || !says(column, "identifier", "category"))
+      (says(column, "description") || !says(column, "identifier", "category", "status"))
   )
   // The same text on every row is the owner's name or the account's.
   const varied = named.filter(
