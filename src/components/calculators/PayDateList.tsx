@@ -27,7 +27,7 @@ export function PayDateList({ dates }: { dates: PayDate[] }): ReactElement {
         <Row
           key={day}
           title={format.fullDay(day)}
-          detail={weekdayName(day) + (day === due ? "" : `, moved from ${weekdayName(due)}`)}
+          detail={weekdayName(day) + (day === due ? "" : `, not ${weekdayName(due)}`)}
           trailing={<Text variant="caption">{describeWait(daysToGo)}</Text>}
         />
       ))}

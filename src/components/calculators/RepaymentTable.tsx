@@ -32,25 +32,24 @@ export function RepaymentTable({ repayments }: { repayments: Repayment[] }): Rea
 
   return (
     <>
-      <SectionHeading title="Repayments">
-        {years.length > 1 && (
-          <View className="-mr-3 flex-row items-center">
-            <IconButton
-              icon={ChevronLeft}
-              label="Previous year"
-              disabled={year === 1}
-              onPress={() => setYear(year - 1)}
-            />
-            <Chip label={`Year ${year} of ${years.length}`} onPress={chooseYear} />
-            <IconButton
-              icon={ChevronRight}
-              label="Next year"
-              disabled={year === years.length}
-              onPress={() => setYear(year + 1)}
-            />
-          </View>
-        )}
-      </SectionHeading>
+      <SectionHeading title="Repayments" />
+      {years.length > 1 && (
+        <View className="flex-row items-center justify-between px-1 pt-1">
+          <IconButton
+            icon={ChevronLeft}
+            label="Previous year"
+            disabled={year === 1}
+            onPress={() => setYear(year - 1)}
+          />
+          <Chip label={`Year ${year} of ${years.length}`} onPress={chooseYear} />
+          <IconButton
+            icon={ChevronRight}
+            label="Next year"
+            disabled={year === years.length}
+            onPress={() => setYear(year + 1)}
+          />
+        </View>
+      )}
       <FigureTable
         headings={["Month", "Principal", "Interest", "Balance"]}
         rows={years[year - 1].map(({ month, principal, interest, balance }) => [

@@ -23,7 +23,8 @@ export function SlabCell({
     field: { ref, value, onChange },
     fieldState,
   } = useController(cell)
-  const isNarrow = useWindowDimensions().width < 360
+  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = width / fontScale < 360
   return (
     <Input
       ref={ref}

@@ -41,7 +41,12 @@ export function SlabTable({ control, rows }: Props): ReactElement {
     <View className="gap-2">
       <View className="flex-row gap-1.5 pl-[26px] pr-[38px]">
         {COLUMNS.map(({ heading, className }) => (
-          <Text key={heading} variant="label" className={`${className} text-muted-foreground`}>
+          <Text
+            key={heading}
+            variant="label"
+            maxFontSizeMultiplier={1.1}
+            className={`${className} text-muted-foreground`}
+          >
             {heading}
           </Text>
         ))}

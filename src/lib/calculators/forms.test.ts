@@ -7,6 +7,7 @@ import { bmiSchema } from "./bmi"
 import { discountSchema } from "./discount"
 import { emiSchema, monthlyInstalment } from "./emi"
 import { gstSchema } from "./gst"
+import { numberIn } from "./inputs"
 import { Exact } from "./numbers"
 import { percentageSchema } from "./percentage"
 import { taxSchema } from "./tax"
@@ -181,4 +182,15 @@ test("a second discount applies to what the first leaves", () => {
   expect(after({ kind: "percent", off: "10" })["Total discount"]).toBe("28%")
   expect(after({ kind: "amount", off: "0,50" }).result).toMatch(/^1\.599,50\s€$/)
   expect(after({ kind: "amount", off: "1601" })["second.off"]).toMatch("more than")
+})
+
+test.each([
+  ["US", "8,125", "8.125"],
+  ["DE", "8.125", "8.125"],
+  ["DE", "1.000", "1000"],
+  ["FR", "5,5 %", "5.5"],
+  ["TR", "%18", "18"],
+  ["EG", "١٤٫٥٪", "14.5"],
+])("in %s, a rate typed as %s is %s", (code, text, rate) => {
+  expect(numberIn(countryOf(code), 0, 1000)(text).toFixed()).toBe(rate)
 })

@@ -12,6 +12,8 @@ import { Exact } from "./numbers"
 
 const MAX_FRACTION_DIGITS = 15
 const MAX_TEXT_LENGTH = 100
+// Turkish puts it before the number.
+const PERCENT_SIGN = /^[%٪％]|[%٪％]$/
 
 /** Turns a field's text into a number, or throws the reason. */
 type Reader = (text: string) => Decimal
@@ -28,9 +30,11 @@ export function numberIn(country: Country, least: number, most: number): Reader 
   return text => {
     if (text.trim() === "") throw new UserFacingError("Enter a number.")
     if (text.length > MAX_TEXT_LENGTH) throw new UserFacingError("That number is too long.")
-    const digits = withoutCurrency(text.replace(/%\s*$/, ""), country)
-    const { negative, whole, fraction } = readNumeral(digits, country.decimalMark)
-    const value = new Exact(`${negative ? "-" : ""}${whole}.${fraction}0`)
+    const digits = withoutCurrency(text.trim().replace(PERCENT_SIGN, ""), country)
+    const { negative, whole, fraction, ambiguous } = readNumeral(digits, country.decimalMark)
+    const written = new Exact(`${negative ? "-" : ""}${whole}.${fraction}0`)
+    // The phone's number pad may have only the other mark, and a rate of "8,125" can't mean thousands.
+    const value = ambiguous && written.gt(most) && !fraction ? written.div(1000) : written
     if (value.decimalPlaces() > MAX_FRACTION_DIGITS)
       throw new UserFacingError(`Use at most ${MAX_FRACTION_DIGITS} decimals.`)
     if (value.gte(least) && value.lte(most)) return value

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest"
 
-import { countryOf } from "@/lib/money/country"
+import { countries, countryOf } from "@/lib/money/country"
 import { settingsSchema } from "@/lib/records/schemas/settings"
 
 import { openTestStore } from "../../../../test/support/records"
@@ -44,6 +44,14 @@ test("numbers are read and shown in the country's form", () => {
   const { result } = read("1.000,5×2+0,25", null, "DE")
   expect(formatResult(result, countryOf("DE"))).toBe("2.001,25")
   expect(plainResult(read("2÷3e20").result, countryOf("DE"))).toBe("6,666666666666667E-21")
+})
+
+test("a result reads back as any country shows it", () => {
+  for (const country of countries) {
+    const shown = formatResult("-1234567.125", country)
+    expect(read(shown, null, country.code).result, shown).toBe("-1234567.125")
+  }
+  for (const text of ["1 23", "1 2345", "0.5 100"]) expect(read(text).kind).toBe("malformed")
 })
 
 test("the last twenty results are remembered in a form that a backup accepts", async () => {

@@ -27,12 +27,15 @@ const SYMBOLS: Record<string, Token> = {
   π: { kind: "constant", text: "pi" },
 }
 
+// Thousands may be parted by a space, as in France, or an apostrophe, as in Switzerland.
+const SPACED_THOUSANDS = /(?<![\d.,])[1-9]\d{0,2}(?:[\s']\d{3})+(?!\d)/g
 const PIECE = /([\d.,]+)(e[+-]?\d+)?|([a-z]+)|\S/gu
 const NAME = /a?(?:sin|cos|tan)|sqrt|ln|log|exp|abs|ans|pi|e/g
 const CONSTANTS = ["pi", "e", "ans"]
 
 export function tokensOf(text: string, mark: DecimalMark): Token[] {
-  const pieces = Array.from(toAsciiDigits(text).toLowerCase().matchAll(PIECE))
+  const joined = toAsciiDigits(text).replace(SPACED_THOUSANDS, number => number.replace(/\D/g, ""))
+  const pieces = Array.from(joined.toLowerCase().matchAll(PIECE))
   return pieces.flatMap(([piece, digits, exponent = "", word]): Token[] => {
     if (digits) return [{ kind: "number", text: plainDigits(digits, mark) + exponent }]
     if (!word) return [SYMBOLS[piece] ?? refuseUnknown(piece)]
