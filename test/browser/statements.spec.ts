@@ -107,3 +107,12 @@ test("a PDF gets advice, and thousands of skipped rows are listed by reason", as
   await expect(app.text(/^Line 8$/)).toBeVisible()
   expect(await app.text(/^Line \d+$/).count()).toBeLessThan(100)
 })
+
+test("a file in another currency waits for the owner's word", async ({ app }) => {
+  await open(app, "Date,Description,Amount (EUR)\n2027-02-20,Bakery,-4.50")
+  await expect(app.heading("This file is in EUR. Count its amounts as USD?")).toBeVisible()
+  await expect(app.button("Import 1 entry")).toBeDisabled()
+  await app.tap("Count as USD")
+  await app.tap("Import 1 entry")
+  await expect(app.part("expense")).toContainText("$14.50")
+})

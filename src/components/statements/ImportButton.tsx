@@ -31,11 +31,7 @@ export function ImportButton({ source, draft, summary: { count, lastDay } }: Pro
 
   const save = (report: ReportProgress): Promise<void> =>
     store.commit(
-      async (records, now) => {
-        const changes = importStatement(source, draft.placement, draft.picks)(records, now)
-        await report(0.5)
-        return changes
-      },
+      importStatement(source, draft.placement, draft.picks, report),
       count > 0 ? { undo: `${entries} imported` } : {}
     )
 
@@ -51,7 +47,7 @@ export function ImportButton({ source, draft, summary: { count, lastDay } }: Pro
     <View className="px-4 pb-3 pt-2">
       <RaisedButton
         label={count > 0 ? `Import ${entries}` : "Done"}
-        disabled={source.doubts.length > 0}
+        disabled={source.doubts.length > 0 || draft.isMatching}
         onPress={run}
       />
     </View>

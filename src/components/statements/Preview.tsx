@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from "react"
-import { View } from "react-native"
+import { ActivityIndicator, View } from "react-native"
 
 import { List } from "@/components/ui/List"
 import { SlidingSwitch } from "@/components/ui/SlidingSwitch"
-import { useImportDraft } from "@/hooks/statements/useImportDraft"
+import { useImportDraft, type ImportDraft } from "@/hooks/statements/useImportDraft"
+import { useColors } from "@/hooks/useColors"
 import type { Line } from "@/lib/import/ledger/lines"
-import { payeesToSort, summarise, type PayeeGroup } from "@/lib/import/ledger/plan"
+import { summarise, type PayeeGroup } from "@/lib/import/ledger/plan"
 import type { Answers } from "@/lib/import/ledger/questions"
 import { countOf } from "@/lib/text"
 
@@ -25,12 +26,22 @@ interface Props {
 
 /** What an import would add, open to correction. */
 export function Preview({ file, onAnswer }: Props): ReactElement {
+  const draft = useImportDraft(file.source, file.suggested)
+  const color = useColors()["green-ink"]
+  if (draft) return <MatchedRows file={file} draft={draft} onAnswer={onAnswer} />
+  return (
+    <View className="flex-1 justify-center">
+      <ActivityIndicator aria-label="Checking the rows" size="large" color={color} />
+    </View>
+  )
+}
+
+function MatchedRows({ file, draft, onAnswer }: Props & { draft: ImportDraft }): ReactElement {
   const { source } = file
-  const draft = useImportDraft(source)
+  const { payees } = draft
   const { chooseCategory, showLineMenu } = useLineActions(draft)
   const [view, setView] = useState("rows")
   const summary = summarise(draft.plan, draft.picks)
-  const payees = payeesToSort(draft.plan)
   const hasRows = source.rows.length > 0
   const views = [
     { value: "rows", label: countOf(source.rows.length, "row") },

@@ -10,6 +10,7 @@ import { Icon, IconBadge } from "@/components/ui/Icon"
 import { Row } from "@/components/ui/Row"
 import { Text } from "@/components/ui/Text"
 import type { ImportDraft } from "@/hooks/statements/useImportDraft"
+import { useRecords } from "@/hooks/useRecords"
 import { useDateFormat } from "@/hooks/useRegion"
 import type { Summary } from "@/lib/import/ledger/plan"
 import { accountsNamedIn } from "@/lib/import/ledger/target"
@@ -29,6 +30,7 @@ interface Props {
 export function SummaryCard({ file: { name, source }, draft, summary }: Props): ReactElement {
   const { count, known, moneyIn, moneyOut, transfers, firstDay, lastDay } = summary
   const { accountId, followsFile } = draft.placement
+  const account = useRecords(records => records.accounts).get(accountId)
   const format = useDateFormat()
   const askForAccount = useAccountChoice()
   const named = accountsNamedIn(source).join(", ")
@@ -70,7 +72,7 @@ export function SummaryCard({ file: { name, source }, draft, summary }: Props): 
         )}
       </View>
       <Row
-        title={`Into ${followsFile ? "the file’s accounts" : draft.plan.accounts.get(accountId)?.name}`}
+        title={`Into ${followsFile ? "the file’s accounts" : account?.name}`}
         detail={followsFile ? named : undefined}
         leading={<IconBadge icon={Landmark} size={36} />}
         trailing={<Icon icon={ChevronRight} color="muted-foreground" />}

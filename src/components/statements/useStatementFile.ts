@@ -9,6 +9,7 @@ import { useSingleRun } from "@/hooks/useSingleRun"
 import { preparePayees } from "@/lib/finance/payees"
 import type { Answers } from "@/lib/import/ledger/questions"
 import { openStatement, type Source } from "@/lib/import/ledger/source"
+import { suggestTarget, type Target } from "@/lib/import/ledger/target"
 import { takePickedFile } from "@/lib/import/pickedFile"
 import { STATEMENT_SIZE } from "@/lib/import/statement/limits"
 import type { ReportProgress } from "@/lib/progress"
@@ -18,6 +19,7 @@ export interface StatementFile {
   bytes: Uint8Array
   answers: Answers
   source: Source
+  suggested: Target
 }
 
 interface Reading {
@@ -36,32 +38,39 @@ const UNREADABLE = "The file couldn’t be read. Download it again, then try onc
 export function useStatementFile(): Reading {
   const { files, filePicker } = useServices()
   const store = useRecordStore()
-  const { decimals } = useCountry()
+  const country = useCountry()
+  const { decimals } = country
   const [file, setFile] = useState<StatementFile | null>(null)
   const [problem, setProblem] = useState<string | null>(null)
   const attemptPick = useAttempt(setProblem)
   const attempt = useAttempt()
 
+  async function read(
+    name: string,
+    bytes: Uint8Array,
+    answers: Answers,
+    report?: ReportProgress
+  ): Promise<void> {
+    const source = await openStatement(bytes, { ...answers, decimals, country, report })
+    await preparePayees(store.records().transactions)
+    setFile({ name, bytes, answers, source, suggested: suggestTarget(store.records(), source) })
+  }
+
   async function pick(): Promise<void> {
     const [picked] = await filePicker.pickFiles({ multiple: false })
     if (!picked) return
     setProblem(null)
-    await withProgress("Reading the statement", async report => {
-      const bytes = await takePickedFile(files, picked, STATEMENT_SIZE)
-      const source = await openStatement(bytes, { decimals, report })
-      await preparePayees(store.records().transactions)
-      setFile({ name: picked.name, bytes, answers: {}, source })
-    })
+    await withProgress("Reading the statement", async report =>
+      read(picked.name, await takePickedFile(files, picked, STATEMENT_SIZE), {}, report)
+    )
   }
 
   async function answer(added: Answers): Promise<void> {
     if (!file) return
-    const answers = { ...file.answers, ...added }
-    const read = (report?: ReportProgress): Promise<Source> =>
-      openStatement(file.bytes, { ...answers, decimals, report })
+    const again = (report?: ReportProgress): Promise<void> =>
+      read(file.name, file.bytes, { ...file.answers, ...added }, report)
     const isInstant = file.bytes.length < INSTANT_BYTES
-    const source = await (isInstant ? read() : withProgress("Reading the statement", read))
-    setFile({ ...file, answers, source })
+    await (isInstant ? again() : withProgress("Reading the statement", again))
   }
 
   return {

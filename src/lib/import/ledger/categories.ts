@@ -11,7 +11,8 @@ import { typeOf, type Line } from "./lines"
 import { createNameFinder } from "./named"
 import type { Source } from "./source"
 
-const NO_CATEGORY = /^(?:uncategori[sz]ed|no category|none|unknown)$/i
+const NO_CATEGORY =
+  /^(?:uncategori[sz]ed|no category|none|unknown|(?:ohne|keine|sans|sin|sem|senza|bez) [ck]at[eé]gor\S+)$/i
 // A column with more different texts than this holds descriptions.
 const MOST_CATEGORIES = 200
 

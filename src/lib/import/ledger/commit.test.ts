@@ -4,7 +4,7 @@ import { describe, expect, test } from "vitest"
 import { accountBalances } from "@/lib/finance/balances"
 import { moneyOf } from "@/lib/money/amount"
 import { countryOf } from "@/lib/money/country"
-import { ignoreProgress } from "@/lib/progress"
+import { Cancelled, createProgress, ignoreProgress } from "@/lib/progress"
 import { toLists } from "@/lib/records/collections"
 import { transactionSchema } from "@/lib/records/schemas/finance"
 import { writeCsv } from "@/lib/reports/csv"
@@ -15,6 +15,7 @@ import { openTestStore, putAll } from "../../../../test/support/records"
 import { importStatement } from "./commit"
 import { payeesToSort, planImport } from "./plan"
 import { openStatement } from "./source"
+import { atOnce } from "./steps"
 import { suggestTarget } from "./target"
 
 const open = text => openStatement(Buffer.from(text), { decimals: 2, positiveIs: "in" })
@@ -85,7 +86,7 @@ describe("nothing is added twice", () => {
 
   test("after an entry was edited, and the file saved another way", async () => {
     const { bring, editAll } = await phoneWith()
-    await bring(csv("02,Café Rio,-4.50"), { ...CARD, flipped: { 2: true } })
+    await bring(csv("02,Café Rio,-4.50"), { ...CARD, directions: { 2: "in" } })
     await editAll({ note: "Refund", amountMinor: 1, date: "2027-01-01", accountId: "cash" })
     expect(await bring("Date;Text;Amount\r\n2 Mar 2027;CAFÉ  RIO;-4,5")).toEqual([])
   })
@@ -184,7 +185,7 @@ test("categories come from the file, earlier entries, or the owner's pick for a 
     2027-03-05,TESCO 2002,-5,
     2027-03-06,Tesco 3003,6,
     2027-03-07,Gym,-7,Sport`
-  const payees = payeesToSort(await plan(file))
+  const payees = atOnce(payeesToSort(await plan(file)))
   expect(payees.map(({ lines }) => lines.length)).toEqual([2, 1])
   const added = await bring(file, BANK, {
     categories: { [payees[0].id]: "groceries" },
@@ -283,4 +284,21 @@ describe("Pocketfold's own CSV", () => {
     expect(await fresh.bring(await exported(old, "2027-03-11"))).toHaveLength(1)
     expect(await fresh.bring(csv("12,DELI,-10", "13,DELI,-10"), BANK)).toEqual([])
   })
+})
+
+test("a row's direction stays as the owner set it, however the file's signs are read", async () => {
+  const { bring } = await phoneWith()
+  const directions = { 2: "in", 3: "in" }
+  const added = await bring(csv("02,Sam,-9", "03,Kim,9"), { ...BANK, directions })
+  expect(added.map(it => it.type)).toEqual(["income", "income"])
+})
+
+test("a long import pauses as it goes, and adds nothing if it is cancelled", async () => {
+  const { store, all } = await phoneWith([typed("02")])
+  const source = await open(csv(...Array.from({ length: 3000 }, (_, row) => `02,Tea ${row},-10`)))
+  let pauses = 0
+  const progress = createProgress(() => ++pauses === 20 && progress.cancel())
+  const importing = store.commit(importStatement(source, BANK, {}, progress.report))
+  await expect(importing).rejects.toBeInstanceOf(Cancelled)
+  expect(all()).toHaveLength(1)
 })

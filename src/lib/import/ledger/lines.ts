@@ -6,17 +6,18 @@ import type { Account, Transaction } from "@/lib/records/schemas/finance"
 import { startOf } from "@/lib/text"
 
 import { oncePerText } from "../statement/tally"
-import type { StatementRow } from "../statement/types"
+import type { Direction, StatementRow } from "../statement/types"
 import { scopeOf } from "./marks"
 import { createNameFinder } from "./named"
 import type { Movement } from "./pairing"
 import type { Source } from "./source"
+import { each, type Steps } from "./steps"
 import { scopeOfName, type Target } from "./target"
 
 /** Where the owner wants the rows. Rows go by their line in the file. */
 export interface Placement extends Target {
-  /** Rows whose money goes the other way. */
-  flipped?: Record<number, boolean>
+  /** The owner's word on single rows, which holds however the file's signs are read. */
+  directions?: Record<number, Direction>
   /** The other account of each row that is marked as a transfer. */
   transfers?: Record<number, string | null>
 }
@@ -47,11 +48,11 @@ export function titleOf({ row }: Line): string {
   return startOf(row.note, 200) || row.category || (row.toAccount ? "Transfer" : "No description")
 }
 
-export function placeRows(
+export function* placeRows(
   ledger: Ledger,
   { rows, decimals }: Source,
-  { accountId: chosenId, followsFile, flipped, transfers }: Placement
-): { lines: Line[]; accounts: Map<string, Account> } {
+  { accountId: chosenId, followsFile, directions, transfers }: Placement
+): Steps<{ lines: Line[]; accounts: Map<string, Account> }> {
   const accounts = new Map(ledger.accounts.all().map(account => [account.id, account]))
   const accountNamed = createNameFinder(ledger.accounts.all(), name => {
     const account = { id: newId(), name, openingBalance: 0, decimals }
@@ -61,12 +62,13 @@ export function placeRows(
   const chosenScope = scopeOf(chosenId)
   const namedScope = oncePerText(scopeOfName)
 
-  const lines = rows.map(({ row, payee, fingerprint }): Line => {
+  const lines: Line[] = []
+  yield* each(rows, ({ row, payee, fingerprint }) => {
     const name = followsFile || row.toAccount ? row.account : undefined
     const accountId = name ? accountNamed(name).id : chosenId
     const otherId = row.toAccount ? accountNamed(row.toAccount).id : transfers?.[row.line]
-    const sign = flipped?.[row.line] ? -1 : 1
-    return {
+    const sign = directions?.[row.line] === (row.amountMinor < 0 ? "in" : "out") ? -1 : 1
+    lines.push({
       id: `${row.line}`,
       row,
       payee,
@@ -78,7 +80,7 @@ export function placeRows(
       known: null,
       match: null,
       otherHalf: null,
-    }
+    })
   })
   return { lines, accounts }
 }

@@ -1,4 +1,3 @@
-import { groupBy } from "@/lib/lists"
 import { THOUSANDTHS_PER_MINOR } from "@/lib/money/amount"
 import type { Transaction } from "@/lib/records/schemas/finance"
 
@@ -7,6 +6,7 @@ import { dayNumberOf, type Line } from "./lines"
 import { isOnStatement, marksOf, rowKeyIn } from "./marks"
 import { clustersOf, pairClosest, pairNearby, type Movement } from "./pairing"
 import { plainNote } from "./source"
+import { each, grouped, type Steps } from "./steps"
 
 type Entries = readonly Transaction[]
 
@@ -15,25 +15,25 @@ interface Side extends Movement {
 }
 
 /** The entries' sides that have one of the movements' amounts. A transfer has two. */
-function sidesLike(movements: Movement[], entries: Entries): Side[] {
+function* sidesLike(movements: Movement[], entries: Entries): Steps<Side[]> {
   const sides: Side[] = []
   if (movements.length === 0) return sides
   const amounts = new Set(movements.map(movement => movement.thousandths))
   const add = (entry: Transaction, accountId: string, thousandths: number): unknown =>
     amounts.has(thousandths) &&
     sides.push({ entry, accountId, thousandths, day: dayNumberOf(entry.date) })
-  for (const entry of entries) {
+  yield* each(entries, entry => {
     const size = entry.amountMinor * THOUSANDTHS_PER_MINOR[entry.decimals]
     add(entry, entry.accountId, entry.type === "income" ? size : -size)
     if (entry.toAccountId) add(entry, entry.toAccountId, size)
-  }
+  })
   return sides
 }
 
 const isNew = (line: Line): boolean => !line.known
 
 /** Sets `known` and `match` on the lines that the ledger already holds, one line to a side. */
-export function matchLines(lines: Line[], entries: Entries, isOwn: boolean): void {
+export function* matchLines(lines: Line[], entries: Entries, isOwn: boolean): Steps {
   if (entries.length === 0) return
   const [takenOut, takenIn] = [new Set<Transaction>(), new Set<Transaction>()]
   const taken = (isOut: boolean): Set<Transaction> => (isOut ? takenOut : takenIn)
@@ -47,17 +47,18 @@ export function matchLines(lines: Line[], entries: Entries, isOwn: boolean): voi
   }
   const takeSide = (side: Side, line: Line): void => take(line, side.entry, side.thousandths < 0)
 
-  function matchByMarks(): void {
+  function* matchByMarks(): Steps {
     const marked = entries.filter(entry => entry.importKey)
-    const waiting = groupBy(marked.length > 0 ? lines.filter(isNew) : [], line => line.rowKey)
-    for (const entry of marked) {
+    if (marked.length === 0) return
+    const waiting = yield* grouped(lines.filter(isNew), line => line.rowKey)
+    yield* each(marked, entry => {
       for (const mark of marksOf(entry)) {
         const isOut = entry.type === "transfer" ? mark[0] !== "+" : entry.type === "expense"
         const equals = waiting.get(rowKeyIn(mark))
         const line = equals && !taken(isOut).has(entry) && equals.shift()
         if (line) take(line, entry, isOut)
       }
-    }
+    })
   }
 
   const plain = oncePerText(plainNote)
@@ -77,22 +78,22 @@ export function matchLines(lines: Line[], entries: Entries, isOwn: boolean): voi
     !isUnconfirmed(side) && hasLikeNote(line, side)
 
   // A bank's file shows entries as they were imported, and Pocketfold's as they are now.
-  if (!isOwn) matchByMarks()
+  if (!isOwn) yield* matchByMarks()
   const open = lines.filter(isNew)
-  const clusters = clustersOf(open, sidesLike(open, entries).filter(isFree))
+  const clusters = yield* clustersOf(open, (yield* sidesLike(open, entries)).filter(isFree))
   const onSameDay = isOwn ? [hasSameNote] : [hasSameNote, isReworded]
-  for (const cluster of clusters) pairClosest(cluster, onSameDay, [0]).forEach(takeSide)
-  if (isOwn) matchByMarks()
-  for (const cluster of clusters) {
+  yield* each(clusters, cluster => pairClosest(cluster, onSameDay, [0]).forEach(takeSide))
+  if (isOwn) yield* matchByMarks()
+  yield* each(clusters, cluster => {
     const rows = cluster.rows.filter(isNew)
-    if (rows.length === 0) continue
+    if (rows.length === 0) return
     const sides = cluster.sides.filter(side => isFree(side) && isUnconfirmed(side))
     pairNearby({ rows, sides }, [hasLikeNote, fits]).forEach(takeSide)
-  }
+  })
 }
 
 /** Finds the other half of each row marked as a transfer, so that the money doesn't move twice. */
-export function findOtherHalves(lines: Line[], entries: Entries): void {
+export function* findOtherHalves(lines: Line[], entries: Entries): Steps {
   const wanted = lines
     .filter(line => line.otherAccountId && !line.row.toAccount)
     .map(line => ({
@@ -105,14 +106,14 @@ export function findOtherHalves(lines: Line[], entries: Entries): void {
 
   const matched = new Set(lines.map(line => line.match))
   // What the owner typed and gave a category is real spending or income, whatever its amount.
-  const inLedger = sidesLike(wanted, entries).filter(
+  const inLedger = (yield* sidesLike(wanted, entries)).filter(
     ({ entry, thousandths }) =>
       entry.type !== "transfer" &&
       !matched.has(entry) &&
       (!entry.categoryId || isOnStatement(entry, thousandths < 0))
   )
   const inFile = lines.filter(line => isNew(line) && !line.otherAccountId)
-  for (const cluster of clustersOf(wanted, [...inLedger, ...inFile])) {
+  for (const cluster of yield* clustersOf(wanted, [...inLedger, ...inFile])) {
     pairNearby(cluster, [() => true]).forEach((half, { line }) => {
       if ("entry" in half) line.otherHalf = half.entry
       else half.known = "otherSide"

@@ -1,5 +1,7 @@
 import { groupBy } from "@/lib/lists"
 
+import { each, grouped, type Steps } from "./steps"
+
 /** Money into or out of one account: a statement's row, or one side of an entry. */
 export interface Movement {
   accountId: string
@@ -23,20 +25,21 @@ const GAPS = [0, -1, 1, -2, 2, -3, 3]
 const byDay = (a: Movement, b: Movement): number => a.day - b.day
 
 /** The runs of rows and sides, oldest first, that share account and amount and lie days apart. */
-export function clustersOf<Row extends Movement, Side extends Movement>(
+export function* clustersOf<Row extends Movement, Side extends Movement>(
   rows: Row[],
   sides: Side[]
-): Cluster<Row, Side>[] {
+): Steps<Cluster<Row, Side>[]> {
   const clusters: Cluster<Row, Side>[] = []
   if (sides.length === 0) return clusters
-  const sidesByAccount = groupBy(sides, side => side.accountId)
-  groupBy(rows, row => row.accountId).forEach((ofAccount, accountId) => {
-    const sidesByAmount = groupBy(sidesByAccount.get(accountId) ?? [], side => side.thousandths)
-    groupBy(ofAccount, row => row.thousandths).forEach((ofAmount, amount) => {
-      const rivals = sidesByAmount.get(amount)
+  const sidesByAccount = yield* grouped(sides, side => side.accountId)
+  for (const [accountId, ofAccount] of yield* grouped(rows, row => row.accountId)) {
+    const sidesByAmount = yield* grouped(sidesByAccount.get(accountId) ?? [], it => it.thousandths)
+    const rowsByAmount = yield* grouped(ofAccount, row => row.thousandths)
+    yield* each([...rowsByAmount.values()], ofAmount => {
+      const rivals = sidesByAmount.get(ofAmount[0].thousandths)
       if (rivals) addRuns(ofAmount.sort(byDay), rivals.sort(byDay), clusters)
     })
-  })
+  }
   return clusters
 }
 

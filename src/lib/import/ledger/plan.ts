@@ -1,6 +1,5 @@
 import { UNCATEGORISED } from "@/lib/finance/categories"
 import type { Ledger } from "@/lib/finance/ledger"
-import { groupBy } from "@/lib/lists"
 import { MAX_DECIMALS, MoneySum, type Money } from "@/lib/money/amount"
 import type { Account, Category } from "@/lib/records/schemas/finance"
 
@@ -8,6 +7,7 @@ import { createCategoryFinder } from "./categories"
 import { placeRows, typeOf, type Line, type Placement } from "./lines"
 import { findOtherHalves, matchLines } from "./matching"
 import type { Source } from "./source"
+import { atOnce, each, grouped, type Steps } from "./steps"
 
 /** A statement held against the ledger. */
 export interface Plan {
@@ -26,11 +26,16 @@ export interface Picks {
   categories?: Record<string, string | null>
 }
 
-export function planImport(ledger: Ledger, source: Source, placement: Placement): Plan {
-  const { lines, accounts } = placeRows(ledger, source, placement)
-  matchLines(lines, ledger.transactions.all(), source.isOwn)
-  findOtherHalves(lines, ledger.transactions.all())
+export function* planSteps(ledger: Ledger, source: Source, placement: Placement): Steps<Plan> {
+  const { lines, accounts } = yield* placeRows(ledger, source, placement)
+  yield 0.2
+  yield* matchLines(lines, ledger.transactions.all(), source.isOwn)
+  yield* findOtherHalves(lines, ledger.transactions.all())
   return { ledger, lines, accounts, suggestCategory: createCategoryFinder(ledger, source) }
+}
+
+export function planImport(ledger: Ledger, source: Source, placement: Placement): Plan {
+  return atOnce(planSteps(ledger, source, placement))
 }
 
 export function isTicked(line: Line, { ticked }: Picks): boolean {
@@ -105,9 +110,11 @@ export interface PayeeGroup {
 }
 
 /** The payees of the new rows for which neither file nor ledger has a category, busiest first. */
-export function payeesToSort({ lines, suggestCategory }: Plan): PayeeGroup[] {
-  const open = lines.filter(line => !line.known && !line.otherAccountId && !suggestCategory(line))
-  return Array.from(groupBy(open, payeeOf), ([id, ofPayee]) => ({ id, lines: ofPayee })).sort(
-    (a, b) => b.lines.length - a.lines.length
-  )
+export function* payeesToSort({ lines, suggestCategory }: Plan): Steps<PayeeGroup[]> {
+  const open: Line[] = []
+  yield* each(lines, line => {
+    if (!line.known && !line.otherAccountId && !suggestCategory(line)) open.push(line)
+  })
+  const groups = Array.from(yield* grouped(open, payeeOf), ([id, its]) => ({ id, lines: its }))
+  return groups.sort((a, b) => b.lines.length - a.lines.length)
 }

@@ -46,6 +46,12 @@ test.each([
     [{ note: "Bus" }],
   ],
   [
+    `${HEAD},Currency\n2027-03-04,Tea,-1,EUR`,
+    "This file is in EUR. Count its amounts as GBP?",
+    "Count as GBP",
+    [{ amountMinor: -100 }],
+  ],
+  [
     "2027-03-04,Tea,-1.50,-7.25\n2027-03-05,Bus,-2.10,-3.40",
     "Is “Column 1” (2027-03-04) the date, and “Column 3” (-1.50) the amount?",
     "Yes",
@@ -60,7 +66,8 @@ test.each([
 ])(
   "%# asks with the file's values, and the answer settles it",
   async (text, title, label, rows) => {
-    const open = answers => openStatement(Buffer.from(text), { decimals: 2, ...answers })
+    const open = answers =>
+      openStatement(Buffer.from(text), { decimals: 2, country: countryOf("GB"), ...answers })
     const source = await open({})
     const ask = read =>
       askAbout(source.doubts[0], read, countryOf("GB"), createDateFormat("GB", "2027-03-10"))
@@ -82,4 +89,15 @@ test("choosing the columns answers no other doubt", async () => {
   const roles = ["date", "note", "amount", "currency"]
   const { doubts } = await openStatement(Buffer.from(text), { decimals: 2, roles })
   expect(doubts).toEqual(["decimalMark", "currency"])
+})
+
+test.each([
+  [`${HEAD}\n2027-03-04,Tea,-$1`, "GB", "CA"],
+  [`${HEAD}\n2027-03-04,Tea,-Rs.1`, "US", "IN"],
+  [`${HEAD} (TRY)\n2027-03-04,Tea,-1`, "DE", "TR"],
+  [`Currency:,EUR\n${HEAD}\n2027-03-04,Tea,-1`, "GB", "FR"],
+])("%j is asked about in %s, but not in %s", async (text, abroad, home) => {
+  const doubtsIn = async code =>
+    (await openStatement(Buffer.from(text), { decimals: 2, country: countryOf(code) })).doubts
+  expect([await doubtsIn(abroad), await doubtsIn(home)]).toEqual([["currency"], []])
 })

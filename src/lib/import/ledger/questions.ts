@@ -85,6 +85,13 @@ function askDecimalMark({ examples: { amount = "" }, decimalMark }: Source): Ask
 }
 
 function askCurrency({ currencies }: Source, country: Country): Asking {
+  if (currencies.length === 1) {
+    return {
+      title: `This file is in ${currencies[0]}. Count its amounts as ${country.currency}?`,
+      message: `Nothing is converted. To keep your money in ${currencies[0]}, go back and change the country in Settings first.`,
+      options: [{ label: `Count as ${country.currency}`, answers: { currency: null } }],
+    }
+  }
   const names = currencies.slice(0, MOST_CURRENCIES)
   return {
     title: `Which rows do you want: ${names.join(" or ")}?`,

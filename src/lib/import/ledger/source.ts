@@ -1,6 +1,8 @@
+import { matchCurrency } from "@/lib/capture/currencies"
 import { payeeKey } from "@/lib/finance/payees"
 import { inBatches } from "@/lib/lists"
 import { THOUSANDTHS_PER_MINOR } from "@/lib/money/amount"
+import { countries, type Country } from "@/lib/money/country"
 import { ignoreProgress, stageOf } from "@/lib/progress"
 import { fold } from "@/lib/search/fold"
 
@@ -28,11 +30,29 @@ export function plainNote(note: string): string {
   return fold(note).replace(/\s+/g, "")
 }
 
-export async function openStatement(bytes: Uint8Array, options: StatementOptions): Promise<Source> {
-  const { decimals, report = ignoreProgress } = options
+function isForeign(label: string, country: Country): boolean {
+  const isUsedIn = (place: Country): boolean => matchCurrency(label, place) === "own"
+  return !isUsedIn(country) && countries.some(isUsedIn)
+}
+
+/** Given the owner's country, a file wholly in another currency is a doubt too. */
+export async function openStatement(
+  bytes: Uint8Array,
+  options: StatementOptions & { country?: Country }
+): Promise<Source> {
+  const { decimals, country, report = ignoreProgress } = options
   const statement = await readStatement(bytes, { ...options, report: stageOf(report, 0, 0.7) })
   if (statement.decimalsNeeded > decimals)
     return openStatement(bytes, { ...options, decimals: statement.decimalsNeeded })
+
+  const { currencies, doubts } = statement
+  if (
+    country &&
+    currencies.length === 1 &&
+    isForeign(currencies[0], country) &&
+    options.currency === undefined
+  )
+    doubts.unshift("currency")
 
   const readNote = oncePerText(note => ({ payee: payeeKey(note), text: plainNote(note) }))
   const rows: SourceRow[] = []
