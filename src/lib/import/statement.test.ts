@@ -65,6 +65,12 @@ const LAYOUTS = {
     2026-03-14,Books,,30.00,D
     2026-03-31,Apyvarta,,34.50,D
     2026-03-31,,Endsaldo,1265.50,K`,
+  "dated totals, and amounts added in floating point": `Date,Details,Amount (after fees)
+    2026-03-02,Bakery,-4.500000000000001
+    2026-03-13,Acme,1200.0
+    2026-03-14,Books,-29.999999999999996
+    2026-03-31,Total debits,-34.5
+    2026-03-31,Total available bal.,1265.5`,
   "a yes or no under Pending": `Date,Label,Member name,Amount,Pending
     2026-03-02,Bakery,Al,-4.50,false
     2026-03-13,Acme,Bo,1200.00,false
@@ -234,6 +240,10 @@ describe("rows", () => {
       ["Tea, milk and sugar", -500],
     ])
     expect(reasonsOf(statement)).toEqual(["9: This row has more cells than the others."])
+  })
+
+  test.each(["Total", "New Balance", "Balance transfer"])("%s is a payment", async note => {
+    expect(amountsOf(await read(`Date,Note,Amount\n2026-03-01,${note},-5`))).toEqual([-500])
   })
 
   test("a debit of the unusual sign is a reversal", async () => {

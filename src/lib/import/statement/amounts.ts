@@ -11,6 +11,8 @@ export interface Amount extends Numeral {
 }
 
 const PLAIN = /^-?\d[\d.,]*$/
+// Apps that add in floating point write 0.3 as 0.30000000000000004.
+const FLOAT_NOISE = /^-?\d+\.\d{3}(?:0{5}|9{5})\d+$/
 const EXPONENT = /^([+-]?)(\d)(?:[.,](\d+))?e([+-]?\d\d?)$/i
 // "/-" and ",-" close a whole amount, and are no minus signs.
 const LABELLED = /^(\D*?)([.,]?\d(?:[\d.,'\s]*\d)?)(?:[/.,]-+|\.)?(\D*)$/
@@ -43,6 +45,7 @@ export function isBlank(cell: string): boolean {
 /** Reads "-12.50", "($1,200)", "12,50 €", "45.00 Dr" or "8,10-". Anything else is no amount. */
 export function readAmount(cell: string, decimalMark: DecimalMark): Amount | undefined {
   if (cell === "" || cell.length > 48) return undefined
+  if (FLOAT_NOISE.test(cell)) return numeralOf(Number(cell).toFixed(4), ".")
   if (PLAIN.test(cell)) return numeralOf(cell, decimalMark)
   const exponent = EXPONENT.exec(cell)
   if (exponent) return withExponent(exponent)

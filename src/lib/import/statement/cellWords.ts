@@ -42,24 +42,27 @@ const BALANCE_LINE = oneOf(`
   balance, balance forward, balance brought forward, balance carried forward, brought forward
   carried forward, balance b f, balance c f, b f, c f, *saldo, s a l d o, kontostand, solde
   zůstatek, zostatok, *egyenleg, likutis, atlikums, остаток, залишок, 期初余额, 期末余额, *繰越
-  turnover, apyvarta, apgrozījums, käive, оборот*`)
+  turnover, total debit*, total credit*, apyvarta, apgrozījums, käive, оборот*`)
 const WHICH_BALANCE = anyOf(`
-  opening, closing, beginning, starting, ending, initial*, previous, final*, anterior, inicial, do dia
+  available, current, ledger, total, disponível, disponible, do, dia
+  opening, closing, beginning, starting, ending, initial*, previous, final*, anterior, inicial
   atual, iniziale, contabile, alter, neuer, précédent, ancien, nouveau, ingående, utgående, początkowe
   końcowe, počáteční, počiatočný, konečný, nyitó, záró, pradžiai, pabaigai, sākuma, beigu, awal, akhir
   входящий, исходящий, вхідний, вихідний`)
 const AS_OF_A_DAY = / (?:as of|as on|as at|au|al|am|vom) .*/
 // Spares nearly every row the slower test.
 const MAY_BE_BALANCE =
-  /balance|forward|[bc]\/f|s ?a ?l ?d ?o|solde|kontostand|stat[eo]k|egyenleg|liku[tm]|остаток|залишок|余额|繰越|turnover|apyvarta|apgroz|käive|оборот/i
+  /balance| bal\b|total [dc]|forward|[bc]\/f|s ?a ?l ?d ?o|solde|kontostand|stat[eo]k|egyenleg|liku[tm]|остаток|залишок|余额|繰越|turnover|apyvarta|apgroz|käive|оборот/i
 const TOTAL = anyOf(`*total*, sum, summe, gesamt*, totaal, razem, celkem, итого, 合计, 合計, 합계`)
 
 /** Whether a description is that of an opening or closing balance, or the turnover between them. */
 export function isBalanceLine(note: string): boolean {
   if (note.length > 50 || !MAY_BE_BALANCE.test(note)) return false
-  return BALANCE_LINE.test(
-    plainWords(note).replace(AS_OF_A_DAY, "").replace(WHICH_BALANCE, " ").trim()
-  )
+  const words = plainWords(note)
+    .replace(AS_OF_A_DAY, "")
+    .replace(/ bal\b/, " balance")
+  const bare = words.split(" ").filter(word => !WHICH_BALANCE.test(word))
+  return BALANCE_LINE.test(words) || BALANCE_LINE.test(bare.join(" "))
 }
 
 export function isTotalLine(note: string): boolean {

@@ -100,6 +100,10 @@ export const HEADINGS = {
 export type Topic = keyof typeof HEADINGS
 
 export function topicsOf(heading: string): Set<Topic> {
-  const words = plainWords(heading)
+  // "Amount (after fees)" is no fee.
+  const words = plainWords(heading).replace(
+    / (?:after|before|incl\w*|excl\w*) (?:fees?|tax|vat|gst)\b/,
+    ""
+  )
   return new Set((Object.keys(HEADINGS) as Topic[]).filter(topic => HEADINGS[topic].test(words)))
 }
