@@ -1,8 +1,9 @@
-import { createContext } from "react"
+import { createContext, use } from "react"
 import { useStore } from "zustand"
 
 import type { Records } from "@/lib/records/collections"
 import type { RecordStore, StoreState } from "@/lib/records/store"
+import { selectIfRead, UNREAD } from "@/lib/records/unread"
 
 import { useProvided } from "./useProvided"
 
@@ -16,8 +17,14 @@ export function useStoreState<Value>(select: (state: StoreState) => Value): Valu
   return useStore(useRecordStore().state, select)
 }
 
-/** Select a table, a record or a setting; a selector that builds a new object never settles. */
+/**
+ * Select a table, a record or a setting; a selector that builds a new object never settles. It
+ * suspends while launch is still reading what the selector asks for.
+ */
 export function useRecords<Value>(select: (records: Records) => Value): Value {
   const store = useRecordStore()
-  return useStore(store.state, () => select(store.records()))
+  const selected = useStore(store.state, () => selectIfRead(store.records(), select))
+  if (selected !== UNREAD) return selected
+  use(store.whenRead())
+  return select(store.records())
 }

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from "react"
 
 import { ReminderDelivery } from "@/components/reminders/ReminderDelivery"
 import { CrashBoundary } from "@/components/shell/CrashBoundary"
+import { Opening, WhenRead } from "@/components/shell/WhenRead"
 
 import { pushedRoutes } from "./routes"
 import { Tabs } from "./Tabs"
@@ -19,7 +20,11 @@ export function Stack(): ReactElement {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children, navigation, route }) => (
           <CrashBoundary onBack={route.name === "Tabs" ? undefined : navigation.goBack}>
-            {children}
+            {route.name === "Tabs" ? (
+              children
+            ) : (
+              <WhenRead fallback={<Opening />}>{children}</WhenRead>
+            )}
           </CrashBoundary>
         )}
       >

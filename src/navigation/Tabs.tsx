@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
 
 import { CrashBoundary } from "@/components/shell/CrashBoundary"
+import { Opening, WhenRead } from "@/components/shell/WhenRead"
 import { InTabsContext } from "@/hooks/useDrawer"
 import { FinanceScreen } from "@/screens/finance/FinanceScreen"
 import { HomeScreen } from "@/screens/home/HomeScreen"
@@ -19,7 +20,15 @@ export function Tabs(): ReactElement {
       <Tab.Navigator
         tabBar={props => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+        screenLayout={({ children, route }) => (
+          <CrashBoundary>
+            {route.name === "Home" ? (
+              children
+            ) : (
+              <WhenRead fallback={<Opening />}>{children}</WhenRead>
+            )}
+          </CrashBoundary>
+        )}
       >
         <Tab.Screen name="Home" getComponent={() => HomeScreen} />
         <Tab.Screen name="Tasks" getComponent={() => TasksScreen} />

@@ -7,11 +7,15 @@ import { createCollectedTelemetry } from "../../dev/standIns/telemetry"
 /** Storage in a Map. `faults.writesLeft` counts down, and at zero every write fails. */
 export function createMemoryStorage(values = new Map<string, string>()) {
   const faults = { failReads: false, writesLeft: Infinity }
+  const reads: string[][] = []
   const writes: string[][] = []
   const storage = withPhoneLimits(
     {
       getAllKeys: async () => [...values.keys()],
-      getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+      getMany: async keys => {
+        reads.push(keys)
+        return Object.fromEntries(keys.map(key => [key, values.get(key) ?? null]))
+      },
       setMany: async entries => {
         writes.push(Object.keys(entries))
         for (const [key, value] of Object.entries(entries)) values.set(key, value)
@@ -20,7 +24,7 @@ export function createMemoryStorage(values = new Map<string, string>()) {
     },
     { failsRead: () => faults.failReads, failsWrite: () => faults.writesLeft-- <= 0 }
   )
-  return { ...storage, values, faults, writes }
+  return { ...storage, values, faults, reads, writes }
 }
 
 /** A clock that stands still until it is set. */
@@ -41,12 +45,13 @@ export async function openTestStore({
 } = {}) {
   const telemetry = createCollectedTelemetry()
   const system = { regionCode: () => region, hideSplash() {} }
+  const createStore = () => createRecordStore({ storage, clock, system, telemetry })
   async function reopen() {
-    const store = createRecordStore({ storage, clock, system, telemetry })
+    const store = createStore()
     await store.open()
     return store
   }
-  return { store: await reopen(), reopen, storage, clock, telemetry }
+  return { store: await reopen(), reopen, createStore, storage, clock, telemetry }
 }
 
 export const putAll = (collection, records) => () => records.map(record => put(collection, record))

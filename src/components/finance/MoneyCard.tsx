@@ -1,16 +1,18 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { useShallow } from "zustand/react/shallow"
 
 import { useOpenModule } from "@/components/shell/modules"
 import { Card } from "@/components/ui/Card"
 import { Icon } from "@/components/ui/Icon"
-import { useLedger } from "@/hooks/finance/useLedger"
 import { useShownMonth } from "@/hooks/finance/useShownMonth"
 import { useCurrentDay } from "@/hooks/useNow"
+import { useRecords, useStoreState } from "@/hooks/useRecords"
 import { useDateFormat } from "@/hooks/useRegion"
 import { monthOf } from "@/lib/dates/days"
 import { headlineOf, monthBudget } from "@/lib/finance/budgets"
+import { ledgerForMonth } from "@/lib/finance/ledger"
 import { monthTotals } from "@/lib/finance/month"
 
 import { BudgetBar } from "./budget/BudgetBar"
@@ -22,7 +24,8 @@ export function MoneyCard(): ReactElement {
   const format = useDateFormat()
   const month = monthOf(useCurrentDay())
   const [, showMonth] = useShownMonth()
-  const ledger = useLedger()
+  const firstMonth = useStoreState(state => state.firstMonth)
+  const ledger = useRecords(useShallow(records => ledgerForMonth(records, firstMonth, month)))
   const { balance, income, expense } = monthTotals(ledger.transactions, month)
   const headline = headlineOf(monthBudget(ledger, month))
 

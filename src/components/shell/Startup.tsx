@@ -3,7 +3,7 @@ import { Figtree_500Medium } from "@expo-google-fonts/figtree/500Medium"
 import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold"
 import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold"
 import { useFonts } from "expo-font"
-import { Fragment, useEffect, type ReactElement, type ReactNode } from "react"
+import { Suspense, useEffect, type ReactElement, type ReactNode } from "react"
 
 import { useRecordStore, useStoreState } from "@/hooks/useRecords"
 import { useServices } from "@/hooks/useServices"
@@ -11,6 +11,7 @@ import { followOptOut } from "@/lib/telemetry/log"
 
 import { Overlays } from "./Overlays"
 import { UnreadableData } from "./UnreadableData"
+import { Opening } from "./WhenRead"
 
 const fonts = {
   FigtreeRegular: Figtree_400Regular,
@@ -19,7 +20,7 @@ const fonts = {
   FigtreeBold: Figtree_700Bold,
 }
 
-/** Keeps the splash up until fonts and records are read. Its children start afresh after a restore. */
+/** Keeps the splash up until Home can be shown. Its children start afresh after a restore. */
 export function Startup({ children }: { children: ReactNode }): ReactElement | null {
   const { system, usageLog } = useServices()
   const store = useRecordStore()
@@ -36,7 +37,12 @@ export function Startup({ children }: { children: ReactNode }): ReactElement | n
   }, [isReady, system])
 
   if (!isReady) return null
-  if (!problem) return <Fragment key={generation}>{children}</Fragment>
+  if (!problem)
+    return (
+      <Suspense key={generation} fallback={<Opening />}>
+        {children}
+      </Suspense>
+    )
   return (
     <Overlays>
       <UnreadableData problem={problem} />

@@ -1,4 +1,4 @@
-import { groupBy, joinLists } from "@/lib/lists"
+import { joinLists } from "@/lib/lists"
 import type { Transaction } from "@/lib/records/schemas/finance"
 
 export interface DayHeading {
@@ -8,17 +8,35 @@ export interface DayHeading {
   entries: readonly Transaction[]
 }
 
+/** Entries of one day mostly stand together, and a run is quicker to place than each of them. */
+function sameDayRuns(entries: readonly Transaction[]): Transaction[][] {
+  const runs: Transaction[][] = []
+  const { length } = entries
+  for (let start = 0, end = 0; start < length; start = end) {
+    const { date } = entries[end++]
+    while (end < length && entries[end].date === date) end++
+    runs.push(entries.slice(start, end))
+  }
+  return runs
+}
+
 /** Each day's entries, oldest first. Sorting the days is far quicker than sorting the entries. */
 export function byDay(entries: readonly Transaction[]): Transaction[][] {
-  const days = groupBy(entries, entry => entry.date)
+  const days = new Map<string, Transaction[]>()
+  for (const run of sameDayRuns(entries)) {
+    const earlier = days.get(run[0].date)
+    if (earlier) for (const entry of run) earlier.push(entry)
+    else days.set(run[0].date, run)
+  }
   return [...days.keys()].sort().map(date => days.get(date) ?? [])
 }
 
 /** Entries under a heading for each day, newest first. */
 export function withDayHeadings(entries: readonly Transaction[]): (DayHeading | Transaction)[] {
-  const parts = byDay(entries).flatMap((ofDay): (DayHeading | Transaction)[][] => {
+  const parts: (DayHeading | Transaction)[][] = []
+  for (const ofDay of byDay(entries)) {
     const { date } = ofDay[0]
-    return [ofDay, [{ type: "day", id: date, date, entries: ofDay }]]
-  })
+    parts.push(ofDay, [{ type: "day", id: date, date, entries: ofDay }])
+  }
   return joinLists(parts).reverse()
 }

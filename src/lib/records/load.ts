@@ -1,23 +1,44 @@
 import { inBatches, joinLists } from "@/lib/lists"
 import type { KeyValueStorage } from "@/lib/services/storage"
 
-import { collectionNames, mapCollections, type Records } from "./collections"
-import { FORMAT_VERSION, HEAD_KEYS, PAGE_PREFIX, type Head, type Layout } from "./head"
+import { collectionNames, mapCollections, type CollectionName, type Records } from "./collections"
+import {
+  FORMAT_VERSION,
+  HEAD_KEYS,
+  mayHoldMonth,
+  PAGE_PREFIX,
+  type Head,
+  type Layout,
+} from "./head"
 import { Table, type Identified, type Page } from "./table"
+import { withholdUnread, type FirstStage } from "./unread"
 
-const PAGES_PER_READ = 100
+// The screen draws between two reads, so one read's parsing should fit in a frame.
+const PAGES_PER_READ = 8
 
 export type OpenProblem = "readFailed" | "settingsDamaged" | "newerFormat"
 
 export type Loaded =
   | { outcome: "fresh" }
   | { outcome: "refused"; problem: OpenProblem }
-  | { outcome: "opened"; records: Records; layout: Layout; strayKeys: string[] }
+  | { outcome: "opened"; records: Records; layout: Layout; deadKeys: string[] }
 
-/** Reads everything and writes nothing. Rejects if storage does. */
-export async function loadRecords(storage: KeyValueStorage): Promise<Loaded> {
-  const headTexts = await storage.getMany(HEAD_KEYS)
-  const storedKeys = (await storage.getAllKeys()).filter(key => key.startsWith(PAGE_PREFIX))
+/** Null for a page that is missing or damaged. */
+type PagesByKey = Map<string, Page<Identified> | null>
+
+/**
+ * Reads everything and writes nothing. Rejects if storage does. If there is much more than Home
+ * shows for `month`, that part is handed over first.
+ */
+export async function loadRecords(
+  storage: KeyValueStorage,
+  month: string,
+  onFirstStage: (stage: FirstStage) => void
+): Promise<Loaded> {
+  const [headTexts, storedKeys] = await Promise.all([
+    storage.getMany(HEAD_KEYS),
+    storedPageKeys(storage),
+  ])
   if (storedKeys.length === 0 && HEAD_KEYS.every(key => headTexts[key] === null))
     return { outcome: "fresh" }
 
@@ -25,35 +46,66 @@ export async function loadRecords(storage: KeyValueStorage): Promise<Loaded> {
   if (copies.some(copy => Number(copy?.format) > FORMAT_VERSION)) {
     return { outcome: "refused", problem: "newerFormat" }
   }
-  const head = copies.find(isHead)
+  const stored = new Set(storedKeys)
+  const heads = copies.filter(isHead)
+  const head = heads.find(copy => lackingPages(copy, stored).length === 0) ?? heads.at(0)
   if (!head) return { outcome: "refused", problem: "settingsDamaged" }
 
-  const keys = mapCollections((): string[] => [])
-  const damaged = mapCollections((): string[] => [])
-  const pages = mapCollections((): Page<Identified>[] => [])
-  for (const name of collectionNames) {
-    for (const batch of inBatches(head.pages[name], PAGES_PER_READ)) {
-      const texts = await storage.getMany(batch)
-      for (const key of batch) {
-        const page = parsePage(texts[key])
-        if (!page) damaged[name].push(key)
-        else if (page.records.length > 0) {
-          keys[name].push(key)
-          pages[name].push(page)
-        }
-      }
-    }
+  const listed = joinLists(collectionNames.map(name => head.pages[name]))
+  const canWait = new Set([
+    ...head.pages.notes,
+    ...head.pages.transactions.filter(key => !mayHoldMonth(head.months[key], month)),
+  ])
+  const pages: PagesByKey = new Map()
+  if (canWait.size > PAGES_PER_READ) {
+    const first = listed.filter(key => !canWait.has(key))
+    await readPages(storage, first, pages)
+    const { records, layout } = assemble(head, pages)
+    onFirstStage({ ...withholdUnread(records, month), damaged: damagedIn(layout) })
   }
+  const rest = listed.filter(key => !pages.has(key))
+  await readPages(storage, rest, pages)
 
-  const listed = new Set(joinLists(Object.values(head.pages)))
+  // Where a listed page is missing, one that isn't listed may be it.
+  const spared = lackingPages(head, stored).map(name => `${PAGE_PREFIX}${name}/`)
+  const deadKeys = storedKeys.filter(
+    key => !pages.has(key) && !spared.some(prefix => key.startsWith(prefix))
+  )
+  return { outcome: "opened", ...assemble(head, pages), deadKeys }
+}
+
+export async function storedPageKeys(storage: KeyValueStorage): Promise<string[]> {
+  return (await storage.getAllKeys()).filter(key => key.startsWith(PAGE_PREFIX))
+}
+
+export function damagedIn({ damaged }: Layout): CollectionName[] {
+  return collectionNames.filter(name => damaged[name].length > 0)
+}
+
+function lackingPages({ pages }: Head, stored: ReadonlySet<string>): CollectionName[] {
+  return collectionNames.filter(name => pages[name].some(key => !stored.has(key)))
+}
+
+async function readPages(
+  storage: KeyValueStorage,
+  keys: string[],
+  into: PagesByKey
+): Promise<void> {
+  for (const batch of inBatches(keys, PAGES_PER_READ)) {
+    const texts = await storage.getMany(batch)
+    for (const key of batch) into.set(key, parsePage(texts[key]))
+  }
+}
+
+function assemble(head: Head, pages: PagesByKey): { records: Records; layout: Layout } {
+  const keys = mapCollections(name =>
+    head.pages[name].filter(key => pages.get(key)?.records.length)
+  )
+  const damaged = mapCollections(name => head.pages[name].filter(key => pages.get(key) === null))
+  const tables = mapCollections(name => new Table(keys[name].flatMap(key => pages.get(key) ?? [])))
   return {
-    outcome: "opened",
-    records: {
-      ...mapCollections(name => new Table(pages[name])),
-      settings: head.settings,
-    } as Records,
-    layout: { keys, damaged },
-    strayKeys: storedKeys.filter(key => !listed.has(key)),
+    records: { ...tables, settings: head.settings } as Records,
+    layout: { keys, damaged, months: head.months },
   }
 }
 
@@ -69,6 +121,7 @@ function isHead(copy: Partial<Head> | null): copy is Head {
   return (
     copy?.format === FORMAT_VERSION &&
     typeof copy.settings?.countryCode === "string" &&
+    Boolean(copy.months) &&
     collectionNames.every(name => Array.isArray(copy.pages?.[name]))
   )
 }

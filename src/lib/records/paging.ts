@@ -1,8 +1,13 @@
-import type { Identified, Page, Table } from "./table"
+import { joinLists } from "@/lib/lists"
+import { forEachPaced, type Pacer } from "@/lib/scheduling"
+
+import type { Arrival, Identified, Page, Table } from "./table"
 
 const PAGE_LENGTH = 64_000
 // The slack keeps a small edit to a full page from moving its record.
 const OVERGROWN_LENGTH = PAGE_LENGTH * 1.25
+// Fewer land on a page or two, in whatever order.
+const WORTH_GROUPING = 500
 
 /** The new value for each id, or null to delete it. */
 export type Edits<Item> = Map<string, Item | null>
@@ -13,10 +18,13 @@ export interface EditedTable<Item extends Identified> {
   texts: Map<number, string>
 }
 
-export function editTable<Item extends Identified>(
+/** New records go at the end. Many at once are first put in the order of `groupOf`, if given. */
+export async function editTable<Item extends Identified>(
   table: Table<Item>,
-  edits: Edits<Item>
-): EditedTable<Item> {
+  edits: Edits<Item>,
+  pace: Pacer,
+  groupOf?: (record: Item) => string
+): Promise<EditedTable<Item>> {
   const pages = [...table.pages]
   const texts = new Map<number, string>()
   const setPage = (position: number, records: readonly Item[], text: string): void => {
@@ -26,7 +34,8 @@ export function editTable<Item extends Identified>(
 
   const touched = new Set<number>()
   const unplaced: Item[] = []
-  edits.forEach((record, id) => {
+  await forEachPaced([...edits.keys()], pace, id => {
+    const record = edits.get(id)
     const found = table.locate(id)
     if (found) touched.add(found.position)
     else if (record) unplaced.push(record)
@@ -41,21 +50,38 @@ export function editTable<Item extends Identified>(
       text = JSON.stringify(records)
     }
     setPage(position, records, text)
+    await pace()
   }
 
-  const arrivals = new Map<number, readonly Item[]>()
+  const isGrouped = groupOf && unplaced.length > WORTH_GROUPING
+  const ordered = isGrouped ? await inGroups(unplaced, groupOf, pace) : unplaced
+  const arrivals: Arrival[] = []
   const last = pages.at(-1)
-  const [topUp, ...fresh] = pack(unplaced, last ? PAGE_LENGTH - last.length : 0)
+  const [topUp, ...fresh] = await pack(ordered, last ? PAGE_LENGTH - last.length : 0, pace)
   if (last && topUp.records.length > 0) {
     const records = [...last.records, ...topUp.records]
-    arrivals.set(pages.length - 1, topUp.records)
+    arrivals.push([pages.length - 1, topUp.records])
     setPage(pages.length - 1, records, JSON.stringify(records))
   }
   for (const { records, parts } of fresh) {
-    arrivals.set(pages.length, records)
+    arrivals.push([pages.length, records])
     setPage(pages.length, records, `[${parts.join(",")}]`)
+    await pace()
   }
-  return { table: table.withPages(pages, arrivals), texts }
+  const edited = table.withPages(pages, arrivals)
+  await edited.prepare(pace)
+  return { table: edited, texts }
+}
+
+async function inGroups<Item>(
+  records: readonly Item[],
+  groupOf: (record: Item) => string,
+  pace: Pacer
+): Promise<Item[]> {
+  const groups: Record<string, Item[]> = {}
+  await forEachPaced(records, pace, record => (groups[groupOf(record)] ??= []).push(record))
+  const names = Object.keys(groups).sort()
+  return joinLists(names.map(name => groups[name]))
 }
 
 function applyEdits<Item extends Identified>(page: Page<Item>, edits: Edits<Item>): Item[] {
@@ -73,11 +99,15 @@ interface Load<Item> {
 }
 
 /** Splits records into page loads. The first, possibly empty, fits in `firstRoom`. */
-function pack<Item>(records: readonly Item[], firstRoom: number): Load<Item>[] {
+async function pack<Item>(
+  records: readonly Item[],
+  firstRoom: number,
+  pace: Pacer
+): Promise<Load<Item>[]> {
   let load: Load<Item> = { records: [], parts: [] }
   const loads = [load]
   let room = firstRoom
-  for (const record of records) {
+  await forEachPaced(records, pace, record => {
     const part = JSON.stringify(record)
     if (part.length >= room) {
       load = { records: [], parts: [] }
@@ -87,6 +117,6 @@ function pack<Item>(records: readonly Item[], firstRoom: number): Load<Item>[] {
     load.records.push(record)
     load.parts.push(part)
     room -= part.length + 1
-  }
+  })
   return loads
 }

@@ -1,76 +1,83 @@
-import { newId } from "@/lib/ids"
 import { inBatches } from "@/lib/lists"
 import { KEYS_PER_CALL, type KeyValueStorage } from "@/lib/services/storage"
 
 import type { Applied } from "./changes"
 import { mapCollections } from "./collections"
-import { FORMAT_VERSION, HEAD_KEYS, PAGE_PREFIX, type Head, type Layout } from "./head"
-import type { Settings } from "./schemas/settings"
+import { PAGE_PREFIX, type Layout } from "./head"
+import { storedPageKeys } from "./load"
+import { PAGES_PER_WRITE, planSave, withRewrites, type Entry, type SavePlan } from "./savePlan"
 
-const PAGES_PER_WRITE = 48
+const noKeys = mapCollections(() => [])
+const emptyLayout: Layout = { keys: noKeys, damaged: noKeys, months: {} }
 
-type Entry = [key: string, text: string]
+/** Stores each change whole or not at all. Await one call before making the next. */
+export interface PageWriter {
+  save(applied: Applied, settingsChanged: boolean): Promise<void>
+  /** Stores records that were applied to empty tables, in place of every stored page. */
+  replace(applied: Applied): Promise<void>
+  /** Removes the pages that no head lists. It never rejects, and keeps what fails for later. */
+  sweep(): Promise<void>
+}
 
-/**
- * Stores a change whole or not at all. A small one rewrites its pages in one transaction. A large
- * one is written under new keys, which the head then makes live.
- */
-export async function saveRecords(
+export function createPageWriter(
   storage: KeyValueStorage,
-  layout: Layout,
-  { records, writes }: Applied,
-  writesHead: boolean
-): Promise<Layout> {
-  const isStaged = writes.length > PAGES_PER_WRITE
-  const keys = mapCollections(name => [...layout.keys[name]])
-  const newKeys: string[] = []
-  const retiredKeys: string[] = []
-  const entries = writes.map(({ collection, position, text }): Entry => {
-    const current = keys[collection].at(position)
-    if (current && !isStaged) return [current, text]
-    if (current) retiredKeys.push(current)
-    const key = `${PAGE_PREFIX}${collection}/${newId()}`
-    newKeys.push(key)
-    keys[collection][position] = key
-    return [key, text]
-  })
-  const next = { keys, damaged: layout.damaged }
-  const head = writesHead || newKeys.length > 0 ? headEntries(next, records.settings) : []
+  layout: Layout = emptyLayout,
+  deadKeys: readonly string[] = []
+): PageWriter {
+  // The keys of a failed write that couldn't be read back. It may have landed all the same, so
+  // the next save writes them again, and until then nothing is removed.
+  const inDoubt = new Set<string>()
 
-  const transactions = isStaged
-    ? [...inBatches(entries, PAGES_PER_WRITE), head]
-    : [[...entries, ...head]]
-  for (const transaction of transactions) {
+  async function writeAndConfirm(entries: Entry[], dead: readonly string[]): Promise<void> {
+    const emptied = secretsFirst(dead).slice(0, KEYS_PER_CALL - entries.length)
     try {
-      await storage.setMany(Object.fromEntries(transaction))
+      await storage.setMany(Object.fromEntries([...entries, ...emptied.map(key => [key, "[]"])]))
     } catch (error) {
-      // A failed head write may still have landed. Unless storage says so, its pages wait for
-      // the sweep at launch.
-      if (isStaged && transaction !== head) await discardKeys(storage, newKeys)
-      else if (newKeys.length > 0 && (await isStored(storage, head[0]))) break
+      const keys = entries.map(([key]) => key)
+      const stored = await storage.getMany(keys).catch(() => null)
+      if (!stored) for (const key of [...keys, ...emptied]) inDoubt.add(key)
+      if (entries.some(([key, text]) => stored?.[key] !== text)) throw error
+    }
+    inDoubt.clear()
+  }
+
+  async function write({ next, staged, switching, newKeys, retiredKeys }: SavePlan): Promise<void> {
+    const dead = [...new Set([...retiredKeys, ...deadKeys])]
+    try {
+      for (const batch of inBatches(staged, PAGES_PER_WRITE))
+        await storage.setMany(Object.fromEntries(batch))
+      // No call both writes and removes, so old pages are emptied by the write that retires them.
+      await writeAndConfirm(switching, dead)
+    } catch (error) {
+      deadKeys = [...deadKeys, ...newKeys]
       throw error
     }
+    layout = next
+    deadKeys = dead
   }
-  await discardKeys(storage, retiredKeys)
-  return next
+
+  return {
+    save(applied, settingsChanged) {
+      if (inDoubt.size === 0) return write(planSave(layout, applied, settingsChanged))
+      return write(planSave(layout, withRewrites(layout, applied, inDoubt), true))
+    },
+    async replace(applied) {
+      const retiredKeys = await storedPageKeys(storage)
+      await write({ ...planSave(emptyLayout, applied, true), retiredKeys })
+    },
+    async sweep() {
+      if (inDoubt.size > 0) return
+      const left: string[] = []
+      for (const batch of inBatches(deadKeys, KEYS_PER_CALL))
+        await storage.removeMany(batch).catch(() => left.push(...batch))
+      deadKeys = left
+    },
+  }
 }
 
-async function isStored(storage: KeyValueStorage, [key, text]: Entry): Promise<boolean> {
-  const stored = await storage.getMany([key]).catch(() => null)
-  return stored?.[key] === text
-}
+// Plain notes, and the keys of documents that have no password.
+const HOLDS_SECRETS = new RegExp(`^${PAGE_PREFIX}(notes|vaultDocs)/`)
 
-/** Removes keys that no head lists. Whatever a failure leaves is swept at the next launch. */
-export async function discardKeys(
-  storage: KeyValueStorage,
-  keys: readonly string[]
-): Promise<void> {
-  for (const batch of inBatches(keys, KEYS_PER_CALL))
-    await storage.removeMany(batch).catch(() => undefined)
-}
-
-function headEntries({ keys, damaged }: Layout, settings: Settings): Entry[] {
-  const pages = mapCollections(name => [...damaged[name], ...keys[name]])
-  const text = JSON.stringify({ format: FORMAT_VERSION, settings, pages } satisfies Head)
-  return HEAD_KEYS.map(key => [key, text])
+function secretsFirst(keys: readonly string[]): string[] {
+  return [...new Set([...keys.filter(key => HOLDS_SECRETS.test(key)), ...keys])]
 }

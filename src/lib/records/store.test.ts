@@ -9,6 +9,7 @@ import { openTestStore, putAll } from "../../../test/support/records"
 import { patchSettings, put, remove } from "./changes"
 import { collectionNames, toLists } from "./collections"
 import { recordSchemas } from "./schemas"
+import { settingsSchema } from "./schemas/settings"
 import { startingRecords } from "./starting"
 
 const now = new Date("2027-03-10T10:00")
@@ -25,6 +26,12 @@ describe("a fresh install", () => {
     expect(accounts.map(account => account.name)).toEqual(["Cash"])
     expect(categories.every(category => category.builtIn)).toBe(true)
     expect(Object.values(rest).flat()).toEqual([])
+  })
+
+  it("has the settings that the schema defaults to", () => {
+    const { settings } = startingRecords("US", { analyticsEnabled: undefined })
+    const region = { countryCode: "US", currencyCode: "USD", currencyDecimals: 2 }
+    expect(settings).toEqual(settingsSchema.parse(region))
   })
 
   it("stores every collection that has a schema", () => {

@@ -1,36 +1,32 @@
 import { createStore, type StoreApi } from "zustand/vanilla"
 
+import { dayOf, monthOf } from "@/lib/dates/days"
 import { UserFacingError } from "@/lib/errors"
-import { createQueue } from "@/lib/scheduling"
+import { createQueue, createStepPacer, type Pacer } from "@/lib/scheduling"
 import type { Services } from "@/lib/services"
 
 import {
   applyChanges,
+  fromLists,
   invert,
   patchSettings,
-  put,
   type Action,
-  type Applied,
   type AsyncAction,
   type Change,
 } from "./changes"
-import {
-  collectionNames,
-  mapCollections,
-  type CollectionName,
-  type RecordLists,
-  type Records,
-} from "./collections"
-import { PAGE_PREFIX, type Layout } from "./head"
+import { collectionNames, type CollectionName, type RecordLists, type Records } from "./collections"
+import { PAGE_PREFIX } from "./head"
 import { withLinkedChanges } from "./links"
-import { loadRecords, type OpenProblem } from "./load"
-import { discardKeys, saveRecords } from "./save"
+import { damagedIn, loadRecords, type OpenProblem } from "./load"
+import { createPageWriter } from "./save"
 import { startingRecords } from "./starting"
-import { Table } from "./table"
+import type { FirstStage } from "./unread"
 
 export interface StoreState {
-  /** Null until storage has been read. */
+  /** Null until Home can be shown. Until `isAllRead`, its notes and transactions throw. */
   records: Records | null
+  /** This month's transactions, while the others are still being read. */
+  firstMonth: FirstStage["firstMonth"] | null
   problem: OpenProblem | null
   /** Collections with a page that didn't read, and so with records missing. */
   damaged: readonly CollectionName[]
@@ -52,9 +48,12 @@ export interface CommitOptions {
 
 export interface RecordStore {
   state: Omit<StoreApi<StoreState>, "setState">
-  /** The current records. Throws until the store is open. */
+  /** The state's `records`. Throws while there are none. */
   records(): Records
+  /** Resolves once everything is read, or the state has a `problem`. Commits wait for it. */
   open(): Promise<void>
+  /** The promise of the latest `open`. */
+  whenRead(): Promise<void>
   /** Runs after earlier commits, as one storage transaction. Memory changes once storage has. */
   commit(action: Action | AsyncAction, options?: CommitOptions): Promise<void>
   undo(): Promise<void>
@@ -63,7 +62,11 @@ export interface RecordStore {
   replaceAll(lists: RecordLists): Promise<void>
 }
 
-const emptyLayout: Layout = { keys: mapCollections(() => []), damaged: mapCollections(() => []) }
+export function isAllRead(state: StoreState): state is StoreState & { records: Records } {
+  return state.records !== null && state.firstMonth === null
+}
+
+const cleared = { firstMonth: null, problem: null, damaged: [], undo: null }
 
 export function createRecordStore({
   storage,
@@ -72,19 +75,23 @@ export function createRecordStore({
   telemetry,
 }: Pick<Services, "storage" | "clock" | "system" | "telemetry">): RecordStore {
   const state = createStore<StoreState>(() => ({
+    ...cleared,
     records: null,
-    problem: null,
-    damaged: [],
-    undo: null,
     isFreshInstall: false,
     generation: 0,
     revision: 0,
   }))
-  const enqueue = createQueue()
-  let layout = emptyLayout
+  const queue = createQueue()
+  let writer = createPageWriter(storage)
+  let opening = Promise.resolve()
   let replacements = 0
-  // A head whose write failed may have landed all the same, so the next save writes it again.
-  let isHeadInDoubt = false
+
+  const enqueue = (job: () => Promise<void>): Promise<void> =>
+    queue(() => job().finally(() => writer.sweep()))
+
+  // A save must finish in the background, where timers stop. Any call to storage lets the screen draw.
+  const newPacer = (): Pacer =>
+    createStepPacer(() => storage.getMany([PAGE_PREFIX]).catch(() => null))
 
   function records(): Records {
     const current = state.getState().records
@@ -92,35 +99,35 @@ export function createRecordStore({
     return current
   }
 
-  async function save(from: Layout, applied: Applied, settingsChanged: boolean): Promise<void> {
-    const writesHead = settingsChanged || isHeadInDoubt
-    isHeadInDoubt = true
-    layout = await saveRecords(storage, from, applied, writesHead)
-    isHeadInDoubt = false
-  }
-
   async function writeAll(lists: RecordLists): Promise<Partial<StoreState>> {
-    const empty = { ...mapCollections(() => new Table<never>()), settings: lists.settings }
-    const applied = applyChanges(
-      empty,
-      collectionNames.flatMap(name => lists[name].map(record => put(name, record)))
-    )
-    await save(emptyLayout, applied, true)
-    return { records: applied.records, problem: null, damaged: [], undo: null }
+    const applied = await fromLists(lists, newPacer())
+    await writer.replace(applied)
+    return { ...cleared, records: applied.records }
   }
 
   async function read(): Promise<Partial<StoreState>> {
-    const loaded = await loadRecords(storage)
-    if (loaded.outcome === "refused") return { records: null, problem: loaded.problem }
+    const now = clock.now()
+    const loaded = await loadRecords(storage, monthOf(dayOf(now)), stage =>
+      state.setState({ ...cleared, ...stage })
+    )
+    if (loaded.outcome === "refused") return { ...cleared, records: null, problem: loaded.problem }
     if (loaded.outcome === "fresh") {
-      const changedSince = clock.now().toISOString()
-      const starting = startingRecords(system.regionCode(), { changedSince })
+      const starting = startingRecords(system.regionCode(), { changedSince: now.toISOString() })
       return { ...(await writeAll(starting)), isFreshInstall: true }
     }
-    layout = loaded.layout
-    const damaged = collectionNames.filter(name => layout.damaged[name].length > 0)
-    if (damaged.length === 0) await discardKeys(storage, loaded.strayKeys)
-    return { records: loaded.records, problem: null, damaged, undo: null }
+    writer = createPageWriter(storage, loaded.layout, loaded.deadKeys)
+    return { ...cleared, records: loaded.records, damaged: damagedIn(loaded.layout) }
+  }
+
+  async function open(): Promise<void> {
+    try {
+      state.setState(await read())
+    } catch (error) {
+      telemetry.recordError(error)
+      state.setState({ ...cleared, records: null, problem: "readFailed" })
+    }
+    const pace = newPacer()
+    for (const name of collectionNames) await state.getState().records?.[name].prepare(pace)
   }
 
   async function commit(action: Action | AsyncAction, options: CommitOptions = {}): Promise<void> {
@@ -131,12 +138,15 @@ export function createRecordStore({
       const now = clock.now()
       const changes = withLinkedChanges(before, await action(before, now))
       if (changes.length === 0) return
-      const undo = options.undo ? { label: options.undo, changes: invert(before, changes) } : null
+      const pace = newPacer()
+      const undo = options.undo
+        ? { label: options.undo, changes: await invert(before, changes, pace) }
+        : null
       const isEdit = !options.upkeep && changes.some(change => change.collection !== "settings")
       const isFirstSinceBackup = isEdit && !before.settings.changedSince
       const stamp = isFirstSinceBackup ? [patchSettings({ changedSince: now.toISOString() })] : []
-      const applied = applyChanges(before, changes.concat(stamp))
-      await save(layout, applied, applied.records.settings !== before.settings)
+      const applied = await applyChanges(before, changes.concat(stamp), pace)
+      await writer.save(applied, applied.records.settings !== before.settings)
       state.setState(current => ({
         records: applied.records,
         undo: options.upkeep ? current.undo : undo,
@@ -149,15 +159,8 @@ export function createRecordStore({
     state,
     records,
     commit,
-    open: () =>
-      enqueue(async () => {
-        try {
-          state.setState(await read())
-        } catch (error) {
-          telemetry.recordError(error)
-          state.setState({ records: null, problem: "readFailed" })
-        }
-      }),
+    open: () => (opening = enqueue(open)),
+    whenRead: () => opening,
     undo() {
       const offered = state.getState().undo
       // A commit that was already waiting may have withdrawn the offer by now.
@@ -167,14 +170,7 @@ export function createRecordStore({
     replaceAll(lists) {
       replacements++
       return enqueue(async () => {
-        let replaced: Partial<StoreState>
-        try {
-          const oldKeys = (await storage.getAllKeys()).filter(key => key.startsWith(PAGE_PREFIX))
-          replaced = await writeAll(lists)
-          await discardKeys(storage, oldKeys)
-        } finally {
-          replacements--
-        }
+        const replaced = await writeAll(lists).finally(() => replacements--)
         state.setState(({ generation, revision }) => ({
           ...replaced,
           generation: generation + 1,

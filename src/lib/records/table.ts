@@ -1,4 +1,5 @@
 import { joinLists } from "@/lib/lists"
+import type { Pacer } from "@/lib/scheduling"
 
 export interface Identified {
   readonly id: string
@@ -13,9 +14,14 @@ export interface Page<Item> {
 /** For each id, every page position it has had. It only grows, so all snapshots can share it. */
 type Positions = Map<string, readonly number[]>
 
+/** Records that are new to a page. */
+export type Arrival = [position: number, records: readonly Identified[]]
+
 /** What a table shares with every snapshot edited from it. */
 interface Lineage {
-  positions?: Positions
+  positions: Positions
+  /** What `positions` has yet to take in. */
+  arrivals: Arrival[]
 }
 
 /**
@@ -28,10 +34,13 @@ export class Table<Item extends Identified> {
   readonly lineage: Lineage
   private joined: readonly Item[] | undefined
 
-  constructor(pages: readonly Page<Item>[] = [], lineage: Lineage = {}) {
+  constructor(pages: readonly Page<Item>[] = [], lineage?: Lineage) {
     this.pages = pages
     this.size = pages.reduce((count, page) => count + page.records.length, 0)
-    this.lineage = lineage
+    this.lineage = lineage ?? {
+      positions: new Map(),
+      arrivals: pages.map(({ records }, position) => [position, records]),
+    }
   }
 
   /** Every record, oldest addition first. */
@@ -44,7 +53,8 @@ export class Table<Item extends Identified> {
   }
 
   locate(id: string): { record: Item; position: number } | undefined {
-    const positions = this.index().get(id)
+    while (this.lineage.arrivals.length > 0) indexOnePage(this.lineage)
+    const positions = this.lineage.positions.get(id)
     if (!positions) return undefined
     for (const position of positions) {
       const record = position < this.pages.length && recordsById(this.pages[position]).get(id)
@@ -53,22 +63,28 @@ export class Table<Item extends Identified> {
     return undefined
   }
 
-  /** The next snapshot. `arrivals` lists, by position, the records that are new to a page. */
-  withPages(pages: readonly Page<Item>[], arrivals: Map<number, readonly Item[]>): Table<Item> {
-    const positions = this.index()
-    arrivals.forEach((records, position) => remember(positions, records, position))
+  /** The next snapshot. */
+  withPages(pages: readonly Page<Item>[], arrivals: readonly Arrival[]): Table<Item> {
+    this.lineage.arrivals.push(...arrivals)
     return new Table(pages, this.lineage)
   }
 
-  private index(): Positions {
-    if (this.lineage.positions) return this.lineage.positions
-    const positions: Positions = new Map()
-    this.pages.forEach((page, position) => remember(positions, page.records, position))
-    return (this.lineage.positions = positions)
+  /** Indexes the ids ahead of the next look-up, a page at a time. */
+  async prepare(pace: Pacer): Promise<void> {
+    while (this.lineage.arrivals.length > 0) {
+      indexOnePage(this.lineage)
+      await pace()
+    }
   }
 }
 
-function remember(positions: Positions, records: readonly Identified[], position: number): void {
+/** Some records as a table of their own, for reading only. */
+export function tableOf<Item extends Identified>(records: readonly Item[]): Table<Item> {
+  return new Table([{ records, length: 0 }])
+}
+
+function indexOnePage({ positions, arrivals }: Lineage): void {
+  const [position, records] = arrivals.pop() ?? [0, []]
   const onlyHere = [position]
   for (const { id } of records) {
     const earlier = positions.get(id)

@@ -25,9 +25,10 @@ export function perPage<Item extends Identified, Summary>(
   return table => table.pages.map(page => summaryOf(page.records))
 }
 
-/** A table in order. After an edit it mends the previous order instead of sorting afresh. */
+/** A table's shown records in order. After an edit it mends that order instead of sorting afresh. */
 export function sortedView<Item extends Identified>(
-  compare: (a: Item, b: Item) => number
+  compare: (a: Item, b: Item) => number,
+  isShown: (record: Item) => boolean = () => true
 ): (table: Table<Item>) => readonly Item[] {
   const latest = cached((_lineage: object) => ({
     pages: [] as Table<Item>["pages"],
@@ -41,14 +42,24 @@ export function sortedView<Item extends Identified>(
       )
     const gone = new Set(recordsOnlyIn(previous.pages, table.pages))
     const added = recordsOnlyIn(table.pages, previous.pages).filter(record => !gone.delete(record))
-    const kept =
-      gone.size > 0 ? previous.sorted.filter(record => !gone.has(record)) : previous.sorted
+    const kept = without(previous.sorted, gone)
     previous.pages = table.pages
-    return (previous.sorted = merge(kept, added.sort(compare), compare))
+    return (previous.sorted = merge(kept, added.filter(isShown).sort(compare), compare))
   })
 }
 
 const FEW = 50
+
+function without<Item>(items: Item[], gone: ReadonlySet<Item>): Item[] {
+  if (gone.size === 0) return items
+  if (gone.size > FEW) return items.filter(item => !gone.has(item))
+  const kept = items.slice()
+  for (const item of gone) {
+    const index = kept.indexOf(item)
+    if (index >= 0) kept.splice(index, 1)
+  }
+  return kept
+}
 
 function merge<Item>(sorted: Item[], added: Item[], compare: (a: Item, b: Item) => number): Item[] {
   if (sorted.length === 0) return added

@@ -1,5 +1,5 @@
 import { compareText } from "@/lib/lists"
-import { Table, type Identified } from "@/lib/records/table"
+import { tableOf, type Identified, type Table } from "@/lib/records/table"
 import { cached } from "@/lib/records/views"
 
 /**
@@ -39,9 +39,7 @@ export function latestMatches<
   Item extends Identified & Record<Field, string>,
 >(field: Field): LatestMatches<Item> {
   const recentOf = cached((table: Table<Item>) =>
-    table.size <= RECENT
-      ? table
-      : new Table([{ records: latestBy(table.all(), field, RECENT).reverse(), length: 0 }])
+    table.size <= RECENT ? table : tableOf(latestBy(table.all(), field, RECENT).reverse())
   )
   return (table, count, findIn) => {
     const recent = recentOf(table)

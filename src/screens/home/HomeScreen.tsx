@@ -12,6 +12,7 @@ import { WelcomeCard } from "@/components/home/WelcomeCard"
 import { NextReminders } from "@/components/reminders/NextReminders"
 import { DamageBanner } from "@/components/shell/DamageBanner"
 import { moduleNames, modules, useOpenModule } from "@/components/shell/modules"
+import { Opening, WhenRead } from "@/components/shell/WhenRead"
 import { TodayTasks } from "@/components/tasks/TodayTasks"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
@@ -20,6 +21,7 @@ import { Tile, TileGrid } from "@/components/ui/Tile"
 import { useCurrentDay } from "@/hooks/useNow"
 import { useStoreState } from "@/hooks/useRecords"
 import { useDateFormat } from "@/hooks/useRegion"
+import { isAllRead } from "@/lib/records/store"
 import { isUntouched } from "@/lib/records/untouched"
 
 export function HomeScreen(): ReactElement {
@@ -27,7 +29,7 @@ export function HomeScreen(): ReactElement {
   const openModule = useOpenModule()
   const title = useDateFormat().longDay(useCurrentDay())
   const isNew = useStoreState(
-    ({ records, damaged }) => records !== null && damaged.length === 0 && isUntouched(records)
+    state => isAllRead(state) && state.damaged.length === 0 && isUntouched(state.records)
   )
   return (
     <Screen
@@ -45,14 +47,24 @@ export function HomeScreen(): ReactElement {
       <Scroll>
         <View className="gap-3 px-4 pt-1">
           <DamageBanner />
-          <QuickAddField offersExamples={isNew} />
+          <WhenRead
+            fallback={
+              <View className="h-[53px] rounded-[18px] bg-muted">
+                <Opening />
+              </View>
+            }
+          >
+            <QuickAddField offersExamples={isNew} />
+          </WhenRead>
           <TileGrid>
             {moduleNames.map(name => (
               <Tile key={name} label={name} {...modules[name]} onPress={() => openModule(name)} />
             ))}
           </TileGrid>
           {isNew ? <WelcomeCard /> : <MoneyCard />}
-          <BackupPrompt />
+          <WhenRead>
+            <BackupPrompt />
+          </WhenRead>
         </View>
         <TodayTasks />
         <DueBills />
