@@ -2,6 +2,7 @@ import type { CellObject } from "xlsx"
 
 import type { Money } from "@/lib/money/amount"
 import { toDecimalString } from "@/lib/money/format"
+import { startOf } from "@/lib/text"
 
 const DAY_MS = 86_400_000
 const SERIAL_OF_1970 = 25_569
@@ -11,10 +12,18 @@ const SHORT_DATE = "m/d/yy"
 const FIRST_SAFE_DAY = "1900-03-01"
 // Spreadsheets keep this many digits of a number, and round off the rest.
 const EXACT_DIGITS = 15
+const LONGEST_TEXT = 32_767
+// Half an emoji or a non-character would make the whole file unreadable.
+const NOT_XML = /[\ud800-\udfff\ufffe\uffff]/gu
+const FORMAT_BY_DECIMALS: Record<number, string> = { 0: "#,##0", 2: "#,##0.00", 3: "#,##0.000" }
+
+export const CELL_FORMATS = [SHORT_DATE, ...Object.values(FORMAT_BY_DECIMALS)]
 
 export function textCell(text: string): CellObject | null {
+  if (text === "") return null
   // In a workbook "_x0041_" means "A", unless its underscore is written that way too.
-  return text === "" ? null : { t: "s", v: text.replace(/_(?=x[\da-f]{4}_)/gi, "_x005F_") }
+  const escaped = text.replace(/_(?=x[\da-f]{4}_)/gi, "_x005F_")
+  return { t: "s", v: startOf(escaped.replace(NOT_XML, "\ufffd"), LONGEST_TEXT) }
 }
 
 /** A whole-number serial, since `Date` cells drift with the time zone. */
@@ -28,5 +37,5 @@ export function moneyCell(value: Money, decimals: number): CellObject {
   const text = toDecimalString(value, decimals)
   const [whole, fraction = ""] = text.replace("-", "").split(".")
   if ((whole + fraction.replace(/0+$/, "")).length > EXACT_DIGITS) return { t: "s", v: text }
-  return { t: "n", v: Number(text), z: fraction ? `#,##0.${"0".repeat(fraction.length)}` : "#,##0" }
+  return { t: "n", v: Number(text), z: FORMAT_BY_DECIMALS[fraction.length] }
 }

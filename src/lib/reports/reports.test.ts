@@ -80,6 +80,30 @@ it.each(["America/Los_Angeles", "Asia/Kolkata", "Pacific/Auckland"])(
   }
 )
 
+it("joins a long workbook's slices with every text and format in place", async () => {
+  const entries = Array.from({ length: 700 }, (_, index) =>
+    entry({ amountMinor: 1001, decimals: [3, 0, 2][index % 3], note: `<si> t="s"><v>${index}` })
+  )
+  const bytes = await exported("xlsx", entries, { country: "JP" })
+  const [, { data }] = await readWorkbook(bytes)
+  expect(data.slice(1).map(row => [row[2], row[4], row[7]])).toEqual(
+    entries.map(({ decimals, note }) => [-1001 / 10 ** decimals, "Food", note])
+  )
+  const xml = strFromU8(unzipSync(bytes)["xl/worksheets/sheet2.xml"])
+  expect(new Set(xml.match(/(?<=<c r="C\d+" )s="\d+"><v>-[\d.]+/g)).size).toBe(3)
+  expect(xml).toContain('<autoFilter ref="A1:H701"/>')
+})
+
+it("writes a readable workbook whatever a note holds", async () => {
+  const notes = ["x".repeat(40_000), "cut \ud83d", "a\uffff😀"]
+  const bytes = await exported(
+    "xlsx",
+    notes.map(note => entry({ note }))
+  )
+  const [, { data }] = await readWorkbook(bytes)
+  expect(data.slice(1).map(row => row[7])).toEqual(["x".repeat(32_767), "cut \ufffd", "a\ufffd😀"])
+})
+
 it("keeps what a spreadsheet would alter", () => {
   expect(moneyCell(12_345_678_901_234_560n, 2)).toEqual({ t: "s", v: "12345678901234.56" })
   expect(textCell("a_x0041_").v).toBe("a_x005F_x0041_")
