@@ -39,6 +39,29 @@ describe("parseAmount", () => {
     ["73500", "JP", 73500],
     ["100.00", "JP", 100],
     ["10000000000", "US", 1e12],
+    ["12,500", "TN", 12500],
+    ["Gs. 50.000", "PY", 50000],
+    ["US$ 12.50", "US", 1250],
+    ["NT$120", "TW", 12000],
+    ["12,- €", "DE", 1200],
+    ["1.234,–", "US", 123400],
+    ["Fr. 12.–", "CH", 1200],
+    ["12:-", "SE", 1200],
+    ["Rp.15.000,-", "ID", 15000],
+    ["KSh 500/=", "KE", 50000],
+    ["INR.500", "IN", 50000],
+    ["Rs.50", "IN", 5000],
+    ["රු.50", "LK", 5000],
+    ["１，２００円", "JP", 1200],
+    ["￦5,000", "KR", 5000],
+    ["5000원", "KR", 5000],
+    ["50.000đ", "VN", 50000],
+    ["100 руб.", "RU", 10000],
+    ["12,50 TL", "TR", 1250],
+    ["12 euros", "FR", 1200],
+    ["S/. 12.50", "PE", 1250],
+    ["\u061c١٢،٥٠ ر.س", "SA", 1250],
+    ["\u202a₹12\u202c", "IN", 1200],
   ])("reads %s in %s as %i", (text, country, minor) => {
     expect(parseAmount(text, country)).toBe(minor)
   })
@@ -53,6 +76,12 @@ describe("parseAmount", () => {
     ["1e3", /digits only/],
     ["2²", /digits only/],
     ["--5", /digits only/],
+    ["5-", /digits only/],
+    ["50¢", /digits only/],
+    ["5k$", /digits only/],
+    ["12,-50", /digits only/],
+    ["12\t500", /digits only/],
+    ["USD.50", /digits only/],
     ["0", /more than zero/],
     ["-5", /more than zero/],
     ["-$5", /more than zero/],
@@ -60,6 +89,13 @@ describe("parseAmount", () => {
     [" ", /Enter an amount/],
   ])("refuses %j in the US", (text, reason) => {
     expect(() => parseAmount(text, "US")).toThrow(reason)
+  })
+
+  it.each([
+    ["KD.500", "KW"],
+    ["5K", "ZM"],
+  ])("refuses %s in %s, where it reads two ways", (text, country) => {
+    expect(() => parseAmount(text, country)).toThrow(/digits only/)
   })
 
   it("reads back what the formatter shows, in every country", () => {

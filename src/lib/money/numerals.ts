@@ -23,23 +23,28 @@ const ASCII_MARKS: Record<string, string> = {
   "\u066c": "'",
   "．": ".",
   "，": ",",
+  "\u060c": ",",
   "’": "'",
+  "\u02bc": "'",
+  "´": "'",
+  "＋": "+",
+  "－": "-",
   "−": "-",
   "–": "-",
-  "\u200e": "",
-  "\u200f": "",
 }
+// Text copied from other apps often carries marks of width and direction.
+const INVISIBLE = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g
 
 /** Rewrites other scripts' digits, separators and minus signs in ASCII. */
 export function toAsciiDigits(text: string): string {
-  return text.replace(/[\u0080-\uffff]/g, character => {
+  return text.replace(INVISIBLE, "").replace(/[\u0080-\uffff]/g, character => {
     const code = character.charCodeAt(0)
     const zero = ZEROS.find(start => code >= start && code < start + 10)
     return zero ? String(code - zero) : (ASCII_MARKS[character] ?? character)
   })
 }
 
-const SHAPE = /^([+-]?)\s*([\d.,][\d.,'\s]*)$/
+const SHAPE = /^([+-]?)\s*([\d.,][\d.,' \u00a0\u2000-\u200a\u202f\u3000]*)$/
 const ONE_MARK_THREE_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/
 const GROUPED = /^[1-9]\d{0,2}(\D)(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/
 

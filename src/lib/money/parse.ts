@@ -1,23 +1,42 @@
+import { matchCurrency } from "@/lib/capture/currencies"
 import { UserFacingError } from "@/lib/errors"
 
 import { MAX_AMOUNT_MINOR, MAX_DECIMALS, moneyOf, toMoney, type StoredAmount } from "./amount"
 import { countryOf, type Country } from "./country"
 import { formatMoney } from "./format"
-import { readNumeral, type Numeral } from "./numerals"
+import { readNumeral, toAsciiDigits, type Numeral } from "./numerals"
 
-const CURRENCY_SIGN = /^(?:[$¢£¤¥֏৳฿៛\u20a0-\u20c1￥＄]|rs\.?)$/i
-// A sign, a label, the number and another label; "/-" closes an amount in South Asia.
-const LABELLED = /^([+\-−]?)(.*?)([+\-−]?[.,]?\p{Nd}(?:.*\p{Nd})?[.,]?)(.*?)(?:\/-)?$/u
+// What means money in any country. The cent's sign is left out, since "50¢" isn't 50.
+const MONEY_SIGN =
+  /^(?:(?:[acs]|au|ca|mx|nt|nz|sg|us)?\$|[£¤¥֏৳฿៛\u20a0-\u20c1]|(?:rs|re|bs|s?fr|kr|tl|zl|lei|руб|р|грн|[\u0621-\u064a]\.[\u0621-\u064a])\.?|元|원|บาท)$/i
+// A sign, a label, the number and another label.
+const LABELLED = /^([+-]?)(.*?)([+-]?[.,]?\d(?:.*\d)?[.,]?)(.*)$/
+// The dash of "500/-", "12,-" or "12:-" closes a whole amount, and is no minus.
+const CLOSING_DASH = /(\d)(?: ?[/:]|([.,]))[-=]{1,2}(?=\D*$)/
+// The point of "Rs.500" ends the abbreviation and is no decimal mark.
+const ABBREVIATED = /^([+-]?)(\p{L}[\p{L}\p{M}]*\/?\.)(\d.*)$/u
 
-/** The number in an amount as people write it: "₹ 1,200", "-$5", "12,50 €", "Rs. 500/-". */
+function isCurrency(label: string, country: Country): boolean {
+  const plain = label.trim().normalize("NFKC")
+  return plain === "" || MONEY_SIGN.test(plain) || matchCurrency(plain, country) === "own"
+}
+
+function labelled(text: string, country: Country): string[] {
+  const [, sign, label, rest] = ABBREVIATED.exec(text) ?? []
+  if (!label) return LABELLED.exec(text) ?? []
+  // "KD.500" may be half a dinar as well as five hundred.
+  const mayBeFraction = /^\d+$/.test(rest) && rest.length <= country.decimals
+  const takesPoint = /^(?:rs|kr)\.$/i.test(label) || label === country.symbol
+  return (mayBeFraction && !takesPoint ? null : LABELLED.exec(`${sign}${label} ${rest}`)) ?? []
+}
+
+/** The number in an amount as people write it: "₹ 1,200", "-$5", "12,- €", "Rs. 500/-". */
 export function withoutCurrency(text: string, country: Country): string {
-  // The point of "Rs.500" ends the abbreviation and is no decimal mark.
-  const spaced = text.trim().replace(/^([+\-−]?\p{L}+\/?\.)(?=\p{Nd})/u, "$1 ")
-  const [, sign, before, number, after] = LABELLED.exec(spaced) ?? []
-  const ownLabels = ["", country.currency, country.symbol, country.symbol.replace(/\.$/, "")]
-  const isCurrency = (label: string): boolean =>
-    CURRENCY_SIGN.test(label) || ownLabels.some(own => own.toLowerCase() === label.toLowerCase())
-  return number && isCurrency(before.trim()) && isCurrency(after.trim()) ? sign + number : text
+  const tidy = toAsciiDigits(text).trim().replace(CLOSING_DASH, "$1$2")
+  const [, sign, before, number, after] = labelled(tidy, country)
+  // "5K" means thousands, even where "K5" is five of the currency.
+  if (!number || (!country.symbolAfter && /^\s*[km]$/i.test(after))) return text
+  return isCurrency(before, country) && isCurrency(after, country) ? sign + number : text
 }
 
 export interface AmountRules {
