@@ -1,4 +1,5 @@
 import { expect, test } from "../support/browser"
+import { entry } from "../support/finance"
 
 test("income and expenses add up on Home and in Finance", async ({ app }) => {
   await app.tap("Expense")
@@ -38,6 +39,25 @@ test("a receipt is linked when its entry is saved, and goes with it", async ({ a
   expect(await app.stored("attachments")).toMatchObject([{ ownerId: id }])
   await app.tap("Delete")
   await expect.poll(() => app.stored("attachments")).toEqual([])
+})
+
+test("an imported entry keeps its long note and its key, which its repeats don't take", async ({
+  app,
+}) => {
+  const imported = { note: `Rent ${"x".repeat(1500)}`, importKey: "row" }
+  await app.seed({ transactions: [entry({ ...imported, date: "2027-03-03" })] })
+  await app.openTab("Finance")
+  await app.tap(/^Rent/)
+  await app.field("Amount").fill("12")
+  await app.tap(/^Repeat:/)
+  await app.tap(/^Weekly/)
+  await app.tap("Save")
+  await app.tap(/Mark paid$/)
+  await app.tap("Paid")
+  await expect(app.part("expense")).toContainText("$24.00")
+  const [edited, payment] = await app.stored("transactions")
+  expect(edited).toMatchObject({ ...imported, amountMinor: 1200 })
+  expect(payment).not.toHaveProperty("importKey")
 })
 
 test.describe("in Germany", () => {

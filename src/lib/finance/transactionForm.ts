@@ -8,9 +8,11 @@ import { parseStoredAmount } from "@/lib/money/parse"
 import { transactionSchema, type Transaction } from "@/lib/records/schemas/finance"
 
 import type { Ledger } from "./ledger"
-import { lastAccountId, SAME_ACCOUNT, TRANSACTION_NOTE_LIMIT } from "./transactions"
+import { lastAccountId, SAME_ACCOUNT } from "./transactions"
 
-export type TransactionFields = Omit<Transaction, "id">
+const NOTE_LIMIT = 1000
+
+export type TransactionFields = Omit<Transaction, "id" | "importKey">
 export type TransactionFormValues = Omit<TransactionFields, keyof StoredAmount> & { amount: string }
 
 /** What a new entry's form starts with. Without `decimals`, the amount is in the country's. */
@@ -48,11 +50,12 @@ export function transactionFormSchema(
 ): z.ZodType<TransactionFields, TransactionFormValues> {
   const existing = amountIn(draft, country)
   return transactionSchema
-    .omit({ id: true, amountMinor: true, decimals: true })
+    .omit({ id: true, amountMinor: true, decimals: true, importKey: true })
     .extend({
       amount: parsedText(text => parseStoredAmount(text, country, { existing })),
       accountId: z.string(),
-      note: optionalText(TRANSACTION_NOTE_LIMIT),
+      // An imported note may be longer, and needn't be cut to save a change.
+      note: optionalText(Math.max(NOTE_LIMIT, draft.note?.length ?? 0)),
     })
     .refine(
       ({ type, accountId, toAccountId }) =>

@@ -5,7 +5,6 @@ import type { Transaction } from "@/lib/records/schemas/finance"
 
 import type { Ledger } from "./ledger"
 
-export const TRANSACTION_NOTE_LIMIT = 1000
 export const SAME_ACCOUNT = "A transfer needs two different accounts."
 
 export const typeLabels: Record<Transaction["type"], string> = {
