@@ -21,10 +21,10 @@ export function BillList({ whenEmpty }: { whenEmpty: ReactElement }): ReactEleme
     <>
       <Card className="mx-4 mt-1 gap-3">
         <Figure testID="to-pay" label="Still to pay this month" value={expense} variant="display" />
-        {income + transfer > 0n && (
+        {income + transfer > 0 && (
           <FigureRow>
-            {income > 0n && <Figure label="To receive" value={income} className="text-green-ink" />}
-            {transfer > 0n && <Figure label="To transfer" value={transfer} />}
+            {income > 0 && <Figure label="To receive" value={income} className="text-green-ink" />}
+            {transfer > 0 && <Figure label="To transfer" value={transfer} />}
           </FigureRow>
         )}
       </Card>

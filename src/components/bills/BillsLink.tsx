@@ -28,9 +28,9 @@ export function BillsLink({ month }: { month: string }): ReactElement {
     >
       <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
         <Text variant="label">
-          {expense > 0n ? `Still to pay ${period}` : "Bills and regular income"}
+          {expense > 0 ? `Still to pay ${period}` : "Bills and regular income"}
         </Text>
-        {expense > 0n && <Amount value={expense} variant="label" />}
+        {expense > 0 && <Amount value={expense} variant="label" />}
       </View>
       <Icon icon={ChevronRight} size={18} color="muted-foreground" />
     </Pressable>

@@ -44,5 +44,5 @@ export function TransactionList({ entries, subject, header, whenEmpty }: Props):
 
 function DayTotal({ entries }: Pick<Props, "entries">): ReactElement | null {
   const { income, expense, balance } = totalsOf(entries)
-  return income + expense > 0n ? <Amount value={balance} plus variant="caption" /> : null
+  return income + expense > 0 ? <Amount value={balance} plus variant="caption" /> : null
 }

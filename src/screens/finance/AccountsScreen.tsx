@@ -47,7 +47,7 @@ export function AccountsScreen(): ReactElement {
             trailing={
               <Amount
                 value={item.balance}
-                className={item.balance < 0n ? "text-red-ink" : undefined}
+                className={item.balance < 0 ? "text-red-ink" : undefined}
               />
             }
             onPress={() => openMenu(item)}

@@ -64,7 +64,7 @@ export function AnalysisScreen(): ReactElement {
             />
           </EmptyState>
         )}
-        {months.some(({ income, expense }) => income + expense > 0n) && (
+        {months.some(({ income, expense }) => income + expense > 0) && (
           <>
             <SectionHeading title="Six months" />
             <TrendChart months={months} />

@@ -55,7 +55,7 @@ export function BudgetScreen(): ReactElement {
           <Row
             key={category.id}
             title={category.name}
-            detail={spent > 0n ? `${formatMoney(spent, country)} spent` : undefined}
+            detail={spent > 0 ? `${formatMoney(spent, country)} spent` : undefined}
             leading={<IconBadge icon={categoryIcon(category.icon)} hue={category.hue} />}
             trailing={
               <Text variant="label" className="text-green-ink">

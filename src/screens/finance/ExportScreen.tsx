@@ -8,6 +8,7 @@ import { ScopeChips } from "@/components/finance/filters/ScopeChips"
 import { Field } from "@/components/form/Field"
 import { FormScreen } from "@/components/form/FormScreen"
 import { withProgress } from "@/components/sheets/withProgress"
+import { DamageBanner } from "@/components/shell/DamageBanner"
 import { modules } from "@/components/shell/modules"
 import { Banner } from "@/components/ui/Banner"
 import { Button } from "@/components/ui/Button"
@@ -66,6 +67,7 @@ export function ExportScreen(): ReactElement {
         onPress: () => send("save"),
       }}
     >
+      <DamageBanner />
       <PeriodField value={period} onChange={setPeriod} />
       <Field label="Include">
         <ChipRow>

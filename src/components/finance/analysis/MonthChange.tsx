@@ -27,22 +27,23 @@ export function MonthChange({ type, before, now }: Props): ReactElement {
   const earlier = useDateFormat().month(before.month)
   const isUnderWay = useCurrentDay().startsWith(now.month)
   const change = now[type] - before[type]
-  const size = change < 0n ? -change : change
-  const share = before[type] > 0n ? ` (${formatShare(size, before[type], country)})` : ""
+  const isSame = now[type] === before[type]
+  const size = change < 0 ? -change : change
+  const share = before[type] > 0 ? ` (${formatShare(size, before[type], country)})` : ""
   const label = `${type === "income" ? "Earned" : "Spent"}${isUnderWay ? " so far" : ""}`
   return (
     <Card className="gap-1">
       <Figure label={label} value={now[type]} variant="display" />
       <View className="flex-row items-center gap-2">
         <Icon
-          icon={change === 0n ? Equal : change > 0n ? TrendingUp : TrendingDown}
+          icon={isSame ? Equal : change > 0 ? TrendingUp : TrendingDown}
           size={16}
           color="muted-foreground"
         />
         <Text variant="caption" className="flex-1">
-          {change === 0n
+          {isSame
             ? `The same as in ${earlier}`
-            : `${formatMoney(size, country)}${share} ${change > 0n ? "more" : "less"} than in ${earlier}`}
+            : `${formatMoney(size, country)}${share} ${change > 0 ? "more" : "less"} than in ${earlier}`}
         </Text>
       </View>
     </Card>

@@ -32,7 +32,7 @@ export function BudgetBar({ name, progress, perDay, showsLimit }: Props): ReactE
           {name}
         </Text>
         <Text variant="label" className="shrink">
-          {left < 0n ? `${money(-left)} over` : `${money(left)} left`}
+          {left < 0 ? `${money(-left)} over` : `${money(left)} left`}
         </Text>
       </View>
       <ProgressBar label={name} percent={percent} hue={look.hue} />

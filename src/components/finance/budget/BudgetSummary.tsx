@@ -59,7 +59,7 @@ export function BudgetSummary({ month, budget, onEdit }: Props): ReactElement {
       <FigureRow>
         <Figure label="Limit" value={limit} />
         <Figure label="Spent" value={spent} />
-        {left < 0n ? (
+        {left < 0 ? (
           <Figure label="Over by" value={-left} className="text-red-ink" />
         ) : (
           <Figure label="Left" value={left} />

@@ -42,7 +42,7 @@ export function useLimitEditor(month: string): (category: Category | null) => Pr
           label: `Limit in ${country.currency}`,
           hint: `From ${monthName} on. Earlier months stay as they are.`,
           inputMode: "decimal",
-          placeholder: formatForInput(0n, country),
+          placeholder: formatForInput(BigInt(0), country),
           selectTextOnFocus: true,
         },
         initial: budget && formatForInput(limitOf(budget), country),

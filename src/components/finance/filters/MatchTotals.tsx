@@ -19,9 +19,9 @@ export function MatchTotals({ entries }: { entries: readonly Transaction[] }): R
           {countOf(entries.length, "entry", "entries")}
         </Text>
         <FigureRow>
-          {income > 0n && <Figure label="Income" value={income} className="text-green-ink" />}
-          {expense > 0n && <Figure label="Expense" value={expense} />}
-          {income > 0n && expense > 0n && <Figure label="Net" value={balance} />}
+          {income > 0 && <Figure label="Income" value={income} className="text-green-ink" />}
+          {expense > 0 && <Figure label="Expense" value={expense} />}
+          {income > 0 && expense > 0 && <Figure label="Net" value={balance} />}
           {moved !== undefined && (
             <Figure label="Transfers" value={moved} className="text-muted-foreground" />
           )}
