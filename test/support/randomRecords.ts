@@ -1,8 +1,8 @@
 import fc from "fast-check"
 
-import { mend, withTarget } from "@/lib/backup/mend"
+import { mend } from "@/lib/backup/mend"
 import { mapCollections } from "@/lib/records/collections"
-import { links, targetOf } from "@/lib/records/links"
+import { links, targetOf, withTarget } from "@/lib/records/links"
 import { recordSchemas } from "@/lib/records/schemas"
 import { settingsSchema } from "@/lib/records/schemas/settings"
 

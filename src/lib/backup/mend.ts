@@ -8,12 +8,10 @@ import {
   type RecordLists,
   type RecordOf,
 } from "@/lib/records/collections"
-import { links, targetOf, type Link } from "@/lib/records/links"
+import { links, targetOf, withTarget, type Holder, type Link } from "@/lib/records/links"
 import type { Settings } from "@/lib/records/schemas/settings"
-import type { Identified } from "@/lib/records/table"
 import { isProtected, passwordLockOf } from "@/lib/vault/password"
 
-type Holder = Identified & Record<string, unknown>
 type Rule<Item> = (record: Item, settings: Settings) => boolean
 
 /** What a record needs, beyond its shape, to be usable. */
@@ -22,11 +20,6 @@ const RULES: { [Name in CollectionName]?: Rule<RecordOf<Name>> } = {
   vaultDocs: doc => !isProtected(doc) || passwordLockOf(doc) !== null,
   transactions: ({ type, accountId, toAccountId }) =>
     type !== "transfer" || (toAccountId !== null && toAccountId !== accountId),
-}
-
-export function withTarget(holder: Holder, link: Link, id: string | null): Holder {
-  const [field, inner] = link.field.split(".")
-  return { ...holder, [field]: inner ? { ...(holder[field] as object), [inner]: id } : id }
 }
 
 export interface Mended {

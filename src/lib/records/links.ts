@@ -20,7 +20,14 @@ export type Link = Place & {
   to: CollectionName
   /** Deleting the target clears the field, deletes the holder too, or is refused. */
   onDelete: "clear" | "delete" | "refuse"
+  /** A holder that passes this is cleared instead of deleted. */
+  spares?(holder: Holder): boolean
 }
+
+export type Holder = Identified & Record<string, unknown>
+
+// Money that is owed outlasts whatever its reminder was linked to.
+const isBill = (reminder: Holder): boolean => Boolean(reminder.bill)
 
 /** Every reference between records. A field that is listed twice points into either collection. */
 export const links: readonly Link[] = [
@@ -31,9 +38,9 @@ export const links: readonly Link[] = [
   { from: "attachments", field: "ownerId", to: "transactions", onDelete: "delete" },
   { from: "attachments", field: "docId", to: "vaultDocs", onDelete: "delete" },
   { from: "tasks", field: "reminderId", to: "reminders", onDelete: "clear" },
-  { from: "reminders", field: "linkedId", to: "tasks", onDelete: "delete" },
+  { from: "reminders", field: "linkedId", to: "tasks", onDelete: "delete", spares: isBill },
   { from: "reminders", field: "linkedId", to: "transactions", onDelete: "clear" },
-  { from: "reminders", field: "linkedId", to: "vaultDocs", onDelete: "delete" },
+  { from: "reminders", field: "linkedId", to: "vaultDocs", onDelete: "delete", spares: isBill },
   { from: "reminders", field: "bill.accountId", to: "accounts", onDelete: "refuse" },
   { from: "reminders", field: "bill.toAccountId", to: "accounts", onDelete: "refuse" },
   { from: "reminders", field: "bill.categoryId", to: "categories", onDelete: "clear" },
@@ -42,8 +49,6 @@ export const links: readonly Link[] = [
   { from: "transactions", field: "categoryId", to: "categories", onDelete: "clear" },
   { from: "budgets", field: "categoryId", to: "categories", onDelete: "delete" },
 ]
-
-type Holder = Identified & Record<string, unknown>
 
 const pathOf = cached((link: Link) => link.field.split("."))
 
@@ -55,9 +60,9 @@ export function targetOf(holder: Identified, link: Link): string | null {
     string | null
 }
 
-function withoutTarget(holder: Holder, link: Link): Holder {
+export function withTarget(holder: Holder, link: Link, id: string | null): Holder {
   const [field, inner] = pathOf(link)
-  return { ...holder, [field]: inner ? { ...(holder[field] as object), [inner]: null } : null }
+  return { ...holder, [field]: inner ? { ...(holder[field] as object), [inner]: id } : id }
 }
 
 const isRemoval = (change: Change): change is RecordChange =>
@@ -113,6 +118,5 @@ function released(holder: Holder, link: Link): Holder | null {
   if (onDelete === "refuse") {
     throw new UserFacingError(`${collectionLabels[from]} still use this, so it can’t be deleted.`)
   }
-  // Money that is owed outlasts whatever its reminder was linked to.
-  return onDelete === "delete" && !holder.bill ? null : withoutTarget(holder, link)
+  return onDelete === "delete" && !link.spares?.(holder) ? null : withTarget(holder, link, null)
 }

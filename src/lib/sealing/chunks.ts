@@ -11,8 +11,6 @@ import type { Key } from "./keys"
 const CHUNK_BYTES = MEGABYTE
 const NONCE_AND_TAG_BYTES = 28
 
-export type { ByteSource }
-
 /** Sealed bytes were changed, cut or reordered, or belong to another key. */
 export class BrokenSeal extends UserFacingError {
   constructor(cause?: unknown) {

@@ -2,17 +2,12 @@ import { UserFacingError } from "@/lib/errors"
 import { splitExtension } from "@/lib/files/names"
 import { writeOutgoing } from "@/lib/files/outgoing"
 import { formatBytes } from "@/lib/files/size"
+import type { ByteSource } from "@/lib/files/sources"
 import { copyFile, requireFreeSpace, sizeOf, writeFile } from "@/lib/files/streams"
 import { newId } from "@/lib/ids"
 import type { ReportProgress } from "@/lib/progress"
 import type { VaultDoc } from "@/lib/records/schemas/vaultDoc"
-import {
-  BrokenSeal,
-  sealedSize,
-  sealStream,
-  unsealStream,
-  type ByteSource,
-} from "@/lib/sealing/chunks"
+import { BrokenSeal, sealedSize, sealStream, unsealStream } from "@/lib/sealing/chunks"
 import { newKey, type Key } from "@/lib/sealing/keys"
 import type { Services } from "@/lib/services"
 import type { NamedFile } from "@/lib/services/files"
