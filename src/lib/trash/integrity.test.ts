@@ -72,7 +72,7 @@ async function linkedPhone() {
     undo: () => store.undo(),
     letUndoExpire: () => store.dropUndo(),
     async useForAMonth() {
-      for (let visit = 0; visit < 10; visit++) {
+      for (let visit = 0; visit <= 10; visit++) {
         phone.wait(3 * DAY_MS)
         await age()
       }

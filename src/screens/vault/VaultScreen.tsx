@@ -28,7 +28,7 @@ export function VaultScreen(): ReactElement {
   const addFiles = useSingleRun(add.fromFiles)
   const addPhotos = useSingleRun(add.fromPhotos)
   const open = useSingleRun(useDocumentAccess().open)
-  const openMenu = useDocumentMenu()
+  const openMenu = useSingleRun(useDocumentMenu())
   const docs = useRecords(records => records.vaultDocs)
   const sort = useRecords(records => records.settings.vaultSort)
   const [query, setQuery] = useState("")
