@@ -6,6 +6,7 @@ import { beforeAll, expect, it } from "vitest"
 
 import { saveNoteText } from "@/lib/notes/actions"
 import { setNoteLocked } from "@/lib/notes/locking"
+import { update } from "@/lib/records/changes"
 import { wrapKey } from "@/lib/sealing/keys"
 import { setDocumentPassword } from "@/lib/vault/actions"
 import { addPickedFiles } from "@/lib/vault/add"
@@ -43,6 +44,19 @@ it("no store or file holds locked text, a document's content, a secret or its ke
   expect(new RegExp(`\\b${PIN}\\b`).test(dump)).toBe(false)
   for (const lead of ["", "a", "ab"])
     expect(leakedWords(btoa(`${lead}${MARKER}.`), [MARKER])).toEqual([MARKER])
+})
+
+it.each(["after", "during"])("undoing a move %s a lock stores no plain text again", async when => {
+  const other = createTestPhone()
+  const { store, choosePin } = await other.launch()
+  const key = await choosePin()
+  await store.commit(saveNoteText("n", { title: "Diary", body: MARKER }))
+  await store.commit(now => update(now, "notes", "n", { folderId: "f" }), { undo: "Moved" })
+  const locking = store.commit(setNoteLocked(cryptography, key, "n", true))
+  if (when === "after") await locking
+  await Promise.all([locking, store.undo()])
+  expect(store.records().notes.get("n")).toMatchObject({ locked: true, folderId: "f" })
+  expect(leakedWords(await other.dump(), [MARKER])).toEqual([])
 })
 
 it("the script in docs/security.md opens files and notes with Node's crypto alone", async () => {

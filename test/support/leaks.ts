@@ -5,8 +5,9 @@ export function leakedWords(dump: string, words: string[]) {
     Buffer.from(word).toString("hex"),
     ...["", "x", "xx"].map(lead =>
       Buffer.from(lead + word)
-        .toString("base64url")
-        .slice(lead ? lead.length + 1 : 0, -1)
+        .toString("base64")
+        .replace(/.=*$/, "")
+        .slice(lead ? lead.length + 1 : 0)
     ),
   ]
   return words.filter(word => formsOf(word).some(form => dump.includes(form)))
