@@ -24,6 +24,15 @@ async function makePlainBackup(app: App) {
   await app.systemCard("Share sheet").getByRole("button").click()
 }
 
+async function makeSealedBackup(app: App) {
+  await app.openFromMenu("Settings")
+  await app.tap("Back up now")
+  await app.enterPin()
+  await app.field("Password").fill(BACKUP_PASSWORD)
+  await app.field("Repeat the password").fill(BACKUP_PASSWORD)
+  await app.tap("Back up")
+}
+
 async function savePlainBackup(app: App) {
   await app.seed({ notes })
   await app.openFromMenu("Settings")
@@ -39,12 +48,7 @@ test("everything returns after a reinstall @check-11", async ({ app }) => {
   const pending = async () => (await app.run("pendingNotifications")).map(({ id }) => id).sort()
   await app.set("notificationPermission", "granted")
   await app.loadSample()
-  await app.openFromMenu("Settings")
-  await app.tap("Back up now")
-  await app.enterPin()
-  await app.field("Password").fill(BACKUP_PASSWORD)
-  await app.field("Repeat the password").fill(BACKUP_PASSWORD)
-  await app.tap("Back up")
+  await makeSealedBackup(app)
   const shareSheet = app.systemCard("Share sheet")
   const text = await download(app, () => shareSheet.getByRole("link").click())
   await shareSheet.getByRole("button").click()
@@ -83,12 +87,32 @@ test("everything returns after a reinstall @check-11", async ({ app }) => {
   )
 })
 
+test("a backup that ends behind the lock opens no share sheet over it", async ({ app, page }) => {
+  await app.loadSample()
+  await app.seed({ settings: { appLock: true } })
+  await app.enterPin()
+  await page.evaluate(() =>
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[aria-label="Backing up"]')) return
+      observer.disconnect()
+      window.pocketfold.run("leaveFor", 61_000)
+    }).observe(document.body, { childList: true, subtree: true })
+  )
+  await makeSealedBackup(app)
+  await expect(app.heading("Pocketfold is locked")).toBeVisible()
+  await expect(page.getByText("Your backup is ready")).toBeAttached()
+  await app.enterPin()
+  await expect(app.button("Save to device")).toBeVisible()
+  await expect(app.systemCard("Share sheet")).toHaveCount(0)
+})
+
 test("a bad file or a cancelled restore changes nothing", async ({ app }) => {
   const text = await savePlainBackup(app)
   const state = async () => [await app.run("dumpStorage"), await app.run("listFiles")]
   const before = await state()
   for (const [content, message] of [
     ["%PDF-1.7", "isn’t a Pocketfold backup"],
+    [text.replace('"Kept"', '"Kelp"'), "notes are damaged"],
     [text.slice(0, 900), "cut off"],
     [text.replace('"version":1', '"version":99'), "newer version"],
     [text.replace('"title":', '"title"'), "isn’t valid JSON"],

@@ -5,6 +5,7 @@ import { askForNewPassword } from "@/components/locks/askForNewPassword"
 import { usePin } from "@/components/locks/usePin"
 import { askToChoose } from "@/components/sheets/askToChoose"
 import { withProgress } from "@/components/sheets/withProgress"
+import { useLocks } from "@/hooks/locks/useLocks"
 import { openSheet } from "@/hooks/sheets"
 import { useAttempt } from "@/hooks/useAttempt"
 import { useFileHandover } from "@/hooks/useFileHandover"
@@ -51,6 +52,7 @@ async function chooseSecret(
 export function useBackUp(): () => void {
   const services = useServices()
   const store = useRecordStore()
+  const locks = useLocks()
   const attempt = useAttempt()
   const handover = useFileHandover()
   const pin = usePin()
@@ -63,7 +65,8 @@ export function useBackUp(): () => void {
     )
     services.telemetry.track("backup.made")
     void openSheet(close => <HandoverSheet backup={backup} onClose={close} />)
-    await handover.share(backup.file)
+    // The system would draw its sheet above the lock screen.
+    if (locks.state.getState().isAdmitted) await handover.share(backup.file)
   }
 
   return useSingleRun(() =>

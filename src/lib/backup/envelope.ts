@@ -6,11 +6,20 @@ import { collectionNames } from "@/lib/records/collections"
 import { FORMAT_VERSION } from "@/lib/records/head"
 import type { SecretCheck } from "@/lib/sealing/keys"
 
+import { keyCheckDigest } from "./checksums"
 import { keyCheckSchema, type BackupServices } from "./format"
 import { JsonReader } from "./json/reader"
 import { Refusal } from "./refusal"
 
-const OTHER_MEMBERS = ["createdAt", "gaps", "settings", "keyCheck", "files", "records"] as const
+const OTHER_MEMBERS = [
+  "createdAt",
+  "gaps",
+  "settings",
+  "checksums",
+  "keyCheck",
+  "files",
+  "records",
+] as const
 const MEMBERS = ["version", ...OTHER_MEMBERS, ...collectionNames] as const
 // Many other files have a `version` or `notes`; it takes two known names to count as a backup.
 const NAMES_TO_RECOGNISE = 2
@@ -68,18 +77,25 @@ export async function readEnvelope(
   }
 }
 
-/** What tells a sealed backup's password, or null for a plain one. Reads only the file's start. */
+/** What tells a sealed backup's password, or null for a plain one. Reads no more than it must. */
 export async function keyCheckOf(
   services: BackupServices,
   path: string
 ): Promise<SecretCheck | null> {
   let check: SecretCheck | null = null
-  await withJsonFile(services, path, json =>
-    readEnvelope(json, async name => {
+  await withJsonFile(services, path, json => {
+    const skipPieces = (): Promise<void> => json.items(async () => void (await json.piece()))
+    return readEnvelope(json, async name => {
       if (name === "createdAt") return void (await json.value())
-      if (name === "keyCheck") check = checked(keyCheckSchema, await json.value())
+      if (name === "records") return skipPieces()
+      if (name === "files") return json.items(skipPieces)
+      if (name !== "keyCheck") return "stop"
+      const { sha256, ...found } = checked(keyCheckSchema, await json.value())
+      if (sha256 !== (await keyCheckDigest(services.cryptography, found)))
+        throw new Refusal("damaged")
+      check = found
       return "stop"
     })
-  )
+  })
   return check
 }

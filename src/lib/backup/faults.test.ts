@@ -4,7 +4,7 @@ import { describe, expect, it } from "vitest"
 
 import { newNote, saveNoteText } from "@/lib/notes/actions"
 import { Cancelled } from "@/lib/progress"
-import { remove } from "@/lib/records/changes"
+import { patchSettings, remove, update } from "@/lib/records/changes"
 
 import { openBackupPhone } from "../../../test/support/backup"
 import { bank, entry, ownCategory, transfer } from "../../../test/support/finance"
@@ -62,6 +62,7 @@ it.each(["fails", "kills the app", "lands but reports failure"])(
       hasFailed = heal()
       for (const app of [phone, await phone.restart()])
         expect(await app.contents()).toEqual(isRestored ? restored : before)
+      if (!isRestored && fault !== "kills the app") expect(phone.files.blobs.size).toBe(3)
       outcomes.add(isRestored)
     }
     expect(outcomes.size).toBe(2)
@@ -159,6 +160,52 @@ describe.each(["plain", "sealed"])("a %s backup", form => {
     expect(await restoredFrom(phone)).toMatchObject({
       gaps: { collections: ["notes"] },
       notes: [{ title: "old" }],
+    })
+  })
+
+  it.each([
+    ["notes", { createdAt: "+010000-01-01T00:00:00.000Z" }],
+    ["notes", { mood: 1 }],
+    ["vaultDocs", { expiresOn: "2027-02-30" }],
+    ["vaultDocs", { mimeType: null }],
+    ["vaultDocs", { mood: 1 }],
+  ])("keeps the rest of one of the %s that holds %j, and says so", async (name, fields) => {
+    const phone = await phoneWith("old")
+    await phone.store.commit(records => update(records, name, records[name].all()[0].id, fields))
+    expect(await restoredFrom(phone)).toMatchObject({
+      gaps: { collections: [name], documents: [], settings: false },
+      notes: [{ title: "old" }],
+      vaultDocs: [{ name: "a.pdf" }, {}, {}],
+    })
+  })
+
+  it.each([
+    form === "sealed" ? { passwordHash: "?" } : { fileKey: "?" },
+    { sizeBytes: -1 },
+    { filePath: null },
+  ])("names a document that nothing can open because it holds %j", async fields => {
+    const phone = await phoneWith("old")
+    const [doc] = phone.store.records().vaultDocs.all()
+    await phone.store.commit(putAll("vaultDocs", [{ ...doc, ...fields }]))
+    expect((await restoredFrom(phone)).gaps.documents).toEqual(["a.pdf"])
+  })
+
+  it("is whole when a setting has never been stored", async () => {
+    const phone = await openBackupPhone()
+    await phone.store.commit(() => [patchSettings({ vaultSort: undefined })])
+    expect(await restoredFrom(phone)).toMatchObject({
+      gaps: { collections: [], settings: false },
+      settings: { vaultSort: "newest" },
+    })
+  })
+
+  it("gets past a misshapen setting and a record too large to restore", async () => {
+    const phone = await phoneWith("old")
+    await phone.store.commit(() => [patchSettings({ theme: "dark", taxSlabs: [{ rate: "1e-7" }] })])
+    await phone.store.commit(putAll("transactions", [entry({ note: "a".repeat(1.6e6) })]))
+    expect(await restoredFrom(phone)).toMatchObject({
+      gaps: { collections: ["transactions"], settings: true },
+      settings: { theme: "dark", taxSlabs: [] },
     })
   })
 

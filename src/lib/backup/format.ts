@@ -9,13 +9,20 @@ import type { Services } from "@/lib/services"
 // A multiple of three, so only a list's last piece has padding and the pieces can be joined as text.
 export const PIECE_BYTES = 0.75 * MEGABYTE
 
-export const keyCheckSchema = z.object({ salt: saltField, cost: costField, hash: hashField })
+export const keyCheckSchema = z.object({
+  salt: saltField,
+  cost: costField,
+  hash: hashField,
+  sha256: hashField,
+})
 
 export const gapsSchema = z.object({
-  /** Those with records missing. */
+  /** Those with records, or fields of them, missing. */
   collections: z.array(z.enum(collectionNames)),
   /** The names of those whose file was missing or damaged. */
   documents: z.array(z.string()),
+  /** Whether some went back to those of a fresh install. */
+  settings: z.boolean(),
 })
 
 /** What was already unreadable on the phone, and so isn't in the backup. */

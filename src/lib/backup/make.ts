@@ -8,6 +8,7 @@ import type { RecordStore } from "@/lib/records/store"
 import type { NamedFile } from "@/lib/services/files"
 import { totalBytes } from "@/lib/vault/list"
 
+import { checksumsOf } from "./checksums"
 import type { BackupSecret, BackupServices, Gaps } from "./format"
 import { needsPassword } from "./password"
 import { readBackup } from "./read"
@@ -72,22 +73,26 @@ async function writeAndVerify(
 
   let size = 0
   const name = `Pocketfold backup ${dayjs(createdAt).format("YYYY-MM-DD HH-mm")}.json`
-  const file = await writeOutgoing(services.files, { name, mimeType: "application/json" }, out => {
-    const write: WriteBytes = async bytes => {
-      await out(bytes)
-      size += bytes.length
-      await report(Math.min(1, size / expectedSize) / 2)
+  const file = await writeOutgoing(
+    services.files,
+    { name, mimeType: "application/json" },
+    async out => {
+      const write: WriteBytes = async bytes => {
+        await out(bytes)
+        size += bytes.length
+        await report(Math.min(1, size / expectedSize) / 2)
+      }
+      if (secret) return writeSealed(services, snapshot, secret, write)
+      const checksums = await checksumsOf(services.cryptography, snapshot, () => report(0))
+      return writePlain(services, snapshot, checksums, write)
     }
-    return secret
-      ? writeSealed(services, snapshot, secret, write)
-      : writePlain(services, snapshot, write)
-  })
+  )
 
   try {
     const source = { path: file.path, key: secret?.key ?? null, staging: null }
     const readBack = await readBackup(services, source, stageOf(report, 0.5, 1))
     if (!restoresTheSame(lists, readBack.lists, isSealed))
-      throw new UnverifiedBackup("A field was lost or changed; is it in its schema?")
+      throw new UnverifiedBackup("A field was lost or changed")
   } catch (cause) {
     await discardFile(services.files, file.path)
     throw cause instanceof Refusal ? new UnverifiedBackup(cause.fault, { cause }) : cause

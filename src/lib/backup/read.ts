@@ -10,6 +10,7 @@ import { BrokenSeal, unsealStream } from "@/lib/sealing/chunks"
 import type { Key } from "@/lib/sealing/keys"
 import type { Staging } from "@/lib/vault/folder"
 
+import { checksumsSchema, requireChecksums, type Checksums } from "./checksums"
 import { checked, readEnvelope, withJsonFile } from "./envelope"
 import { gapsSchema, type BackupServices, type Contents, type Gaps } from "./format"
 import { JsonReader } from "./json/reader"
@@ -35,20 +36,30 @@ export async function readBackup(
 async function readSealed(json: JsonReader, reading: Reading, key: Key): Promise<Contents> {
   const { codec, cryptography } = reading.services
   const pieces: ByteSource = write => json.items(async () => write(await json.piece()))
-  const unsealed: ByteSource = write => unsealStream(cryptography, key, pieces, write)
-
   const files: ReceivedFile[] = []
+  function readRecords(sealed: ByteSource): Promise<Contents> {
+    const unsealed = pullFrom(write => unsealStream(cryptography, key, sealed, write))
+    return readPlain(new JsonReader(unsealed, codec), reading, files).catch(error => {
+      throw error instanceof BrokenSeal ? new Refusal("damaged") : error
+    })
+  }
+
+  // Records that another program has moved ahead of their files must wait for them.
+  const waiting: Uint8Array[] = []
+  let hasFiles = false
   let contents: Contents | undefined
   await readEnvelope(json, async name => {
+    hasFiles ||= name === "files"
     if (name === "files")
       await json.items(async () => void files.push(await receiveFile(json, reading, null)))
-    else if (name === "records")
-      contents = await readPlain(new JsonReader(pullFrom(unsealed), codec), reading, files)
-    else await json.value()
-  }).catch(error => {
-    throw error instanceof BrokenSeal ? new Refusal("damaged") : error
+    else if (name !== "records") await json.value()
+    else if (hasFiles) contents = await readRecords(pieces)
+    else await pieces(async piece => void waiting.push(piece))
   })
-  if (contents?.lists.vaultDocs.length !== files.length) throw new Refusal("damaged")
+  contents ??= await readRecords(async write => {
+    for (const piece of waiting) await write(piece)
+  })
+  if (contents.lists.vaultDocs.length !== files.length) throw new Refusal("damaged")
   return contents
 }
 
@@ -75,16 +86,21 @@ async function readPlain(
 
   const lists: Partial<Record<keyof RecordLists, unknown>> = {}
   let createdAt = ""
-  let gaps: Gaps = { collections: [], documents: [] }
+  let gaps: Gaps = { collections: [], documents: [], settings: false }
+  let checksums: Checksums | undefined
   await readEnvelope(json, async name => {
     if (name === "keyCheck" || name === "files" || name === "records") throw new Refusal("damaged")
-    if (name === "createdAt") createdAt = checked(instantField, await json.value())
-    else if (name === "gaps") gaps = checked(gapsSchema, await json.value())
+    if (name === "createdAt") createdAt = checked(instantField, await json.value(), "details")
+    else if (name === "gaps") gaps = checked(gapsSchema, await json.value(), "details")
+    else if (name === "checksums") checksums = checked(checksumsSchema, await json.value(), name)
     else if (name === "settings") lists.settings = checked(settingsSchema, await json.value(), name)
     else lists[name] = await readList(name)
   })
   const absent = collectionNames.filter(name => !lists[name])
   if (absent.length > 0) throw new Refusal("damaged", listCollections(absent))
   if (!lists.settings) throw new Refusal("damaged", "settings")
-  return { createdAt, gaps, lists: lists as RecordLists }
+  const contents = { createdAt, gaps, lists: lists as RecordLists }
+  if (checksums)
+    await requireChecksums(reading.services.cryptography, contents, checksums, reading.pause)
+  return contents
 }

@@ -1,5 +1,6 @@
 import { requireFreeSpace, sizeOf } from "@/lib/files/streams"
 import { ignoreProgress, type ReportProgress } from "@/lib/progress"
+import { patchSettings } from "@/lib/records/changes"
 import type { Settings } from "@/lib/records/schemas/settings"
 import type { RecordStore } from "@/lib/records/store"
 import { createPlanner } from "@/lib/reminders/planner"
@@ -37,8 +38,16 @@ export async function stageRestore(
     discard: staging.discard,
     async apply(store) {
       const settings = restoredSettings(contents, store.state.getState().records?.settings)
-      // If this throws the switch may still have happened, so the files wait for the next launch.
-      await store.replaceAll({ ...contents.lists, settings })
+      try {
+        await store.replaceAll({ ...contents.lists, settings })
+      } catch (error) {
+        // The switch may have landed all the same. The files can go once the old data is saved as
+        // the live one again; failing that, they wait for the next launch.
+        await store
+          .commit(() => [patchSettings({})], { upkeep: true })
+          .then(staging.discard, () => undefined)
+        throw error
+      }
       staging.release()
     },
   }

@@ -41,10 +41,11 @@ export function noteBackup(store: RecordStore, { createdAt, revision }: MadeBack
 }
 
 /** One line for each thing that a backup lacks. */
-export function describeGaps({ collections, documents }: Gaps): string[] {
+export function describeGaps({ collections, documents, settings }: Gaps): string[] {
   const unnamed = documents.length - DOCUMENTS_NAMED
   return [
     ...(collections.length > 0 ? [`Some ${listCollections(collections)}`] : []),
+    ...(settings ? ["Some settings"] : []),
     ...documents.slice(0, DOCUMENTS_NAMED),
     ...(unnamed > 0 ? [countOf(unnamed, "more document")] : []),
   ]

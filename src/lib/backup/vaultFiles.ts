@@ -1,11 +1,13 @@
 import type { ByteSource } from "@/lib/files/sources"
 import { copyFile, sizeOf, type WriteBytes } from "@/lib/files/streams"
 import type { ReportProgress } from "@/lib/progress"
-import type { VaultDoc } from "@/lib/records/schemas/vaultDoc"
+import { vaultDocSchema, type VaultDoc } from "@/lib/records/schemas/vaultDoc"
 import { BrokenSeal, sealedSize, unsealStream } from "@/lib/sealing/chunks"
 import { bareKeyOf, isProtected } from "@/lib/vault/password"
 
 import type { BackupServices } from "./format"
+
+const keyFields = vaultDocSchema.pick({ fileKey: true, passwordHash: true, salt: true, cost: true })
 
 /** A document's file is missing or damaged. */
 export class UnreadableFile extends Error {
@@ -53,6 +55,8 @@ export async function findUnreadableFiles(
 ): Promise<Set<string>> {
   const paths = new Set<string>()
   for (const [index, doc] of docs.entries()) {
+    // No password opens a file whose lock is misshapen.
+    if (isProtected(doc) && !keyFields.safeParse(doc).success) paths.add(doc.filePath)
     const source = documentSource(services, doc, "stored")
     await source(() => report(index / docs.length)).catch(error => {
       if (!(error instanceof UnreadableFile)) throw error

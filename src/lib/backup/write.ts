@@ -8,6 +8,7 @@ import { FORMAT_VERSION } from "@/lib/records/head"
 import type { VaultDoc } from "@/lib/records/schemas/vaultDoc"
 import { sealStream } from "@/lib/sealing/chunks"
 
+import { keyCheckDigest, type Checksums } from "./checksums"
 import { PIECE_BYTES, type BackupSecret, type BackupServices, type Contents } from "./format"
 import { documentSource } from "./vaultFiles"
 
@@ -26,10 +27,11 @@ const lineBefore = (index: number): string => (index === 0 ? "\n" : ",\n")
 export function writePlain(
   services: BackupServices,
   contents: Contents,
+  checksums: Checksums,
   write: WriteBytes
 ): Promise<void> {
   const print = printTo(write)
-  return printContents(print, contents, async doc => {
+  return printContents(print, { ...contents, checksums }, async doc => {
     await print(`${opened({ ...doc, fileKey: undefined })},"content":`)
     const sha256 = await printPieces(services, print, documentSource(services, doc, "plain"))
     await print(`,"sha256":${JSON.stringify(sha256)}}`)
@@ -40,11 +42,12 @@ export function writePlain(
 export async function writeSealed(
   services: BackupServices,
   contents: Contents,
-  { key, check: keyCheck }: BackupSecret,
+  { key, check }: BackupSecret,
   write: WriteBytes
 ): Promise<void> {
   const print = printTo(write)
   const { createdAt, lists } = contents
+  const keyCheck = { ...check, sha256: await keyCheckDigest(services.cryptography, check) }
   const digests = new Map<VaultDoc, string[]>()
   await print(`${opened({ version: FORMAT_VERSION, createdAt, keyCheck })},\n"files":[`)
   for (const doc of lists.vaultDocs) {
@@ -65,10 +68,11 @@ export async function writeSealed(
 
 async function printContents(
   print: Print,
-  { createdAt, gaps, lists }: Contents,
+  { createdAt, gaps, lists, checksums }: Contents & { checksums?: Checksums },
   printDocument: (doc: VaultDoc) => Promise<void>
 ): Promise<void> {
   await print(opened({ version: FORMAT_VERSION, createdAt, gaps, settings: lists.settings }))
+  if (checksums) await print(`,\n"checksums":${JSON.stringify(checksums)}`)
   for (const name of collectionNames) {
     let text = `,\n"${name}":[`
     for (let index = 0; index < lists[name].length; index++) {

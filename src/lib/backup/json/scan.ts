@@ -3,7 +3,7 @@ import { MEGABYTE } from "@/lib/files/size"
 import { Refusal } from "../refusal"
 
 // Above the longest note with every character escaped, and below the largest row Android can read.
-const MAX_VALUE_BYTES = 1.5 * MEGABYTE
+export const MAX_VALUE_BYTES = 1.5 * MEGABYTE
 const MAX_DEPTH = 16
 
 export const UNFINISHED = -1
