@@ -22,7 +22,7 @@ export function SourceNoteField({ taskId }: { taskId: string }): ReactElement | 
           selected
           label={heading}
           spokenLabel={`Open the note ${heading}`}
-          onPress={() => navigation.navigate("NoteEditor", { id: note.id })}
+          onPress={() => navigation.navigate("NoteEditor", { id: note.id }, { pop: true })}
         />
       </ChipRow>
     </Field>

@@ -3,7 +3,7 @@ import type { Country } from "@/lib/money/country"
 import { readNumeral } from "@/lib/money/numerals"
 import { parseAmount } from "@/lib/money/parse"
 
-import { matchCurrency, type CurrencyMatch } from "./currencies"
+import { matchCurrency, type CurrencyMatch } from "@/lib/money/currencies"
 import type { Span } from "./spans"
 import type { Capture } from "./types"
 

@@ -2,7 +2,7 @@ import { UserFacingError } from "@/lib/errors"
 import { fold } from "@/lib/search/fold"
 import { countOf, isLongerThan } from "@/lib/text"
 
-const NAME_LIMIT = 60
+export const NAME_LIMIT = 60
 
 interface Named {
   id: string

@@ -1,8 +1,8 @@
-import { matchCurrency } from "@/lib/capture/currencies"
 import { UserFacingError } from "@/lib/errors"
 
 import { MAX_AMOUNT_MINOR, MAX_DECIMALS, moneyOf, toMoney, type StoredAmount } from "./amount"
 import { countryOf, type Country } from "./country"
+import { matchCurrency } from "./currencies"
 import { formatMoney } from "./format"
 import { readNumeral, toAsciiDigits, type Numeral } from "./numerals"
 

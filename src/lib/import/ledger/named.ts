@@ -1,8 +1,7 @@
+import { NAME_LIMIT } from "@/lib/finance/names"
 import { fold } from "@/lib/search/fold"
 
 import { oncePerText } from "../statement/tally"
-
-const NAME_LIMIT = 60
 
 /** Finds the account or category that a file names, or makes it, once. */
 export function createNameFinder<Item extends { name: string }>(

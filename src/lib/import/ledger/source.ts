@@ -1,4 +1,4 @@
-import { matchCurrency } from "@/lib/capture/currencies"
+import { matchCurrency } from "@/lib/money/currencies"
 import { payeeKey } from "@/lib/finance/payees"
 import { inBatches } from "@/lib/lists"
 import { THOUSANDTHS_PER_MINOR } from "@/lib/money/amount"

@@ -1,4 +1,4 @@
-import { countries, type Country } from "@/lib/money/country"
+import { countries, type Country } from "./country"
 
 const RUPEES = "INR PKR LKR NPR MUR SCR"
 const SPOKEN: Record<string, string> = {
