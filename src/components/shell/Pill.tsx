@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from "react"
 import { AccessibilityInfo, Pressable, View } from "react-native"
-import { useKeyboardState } from "react-native-keyboard-controller"
 import Animated, { FadeInDown } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -9,6 +8,7 @@ import { Text } from "@/components/ui/Text"
 import { useIsAppLocked } from "@/hooks/locks/useIsAppLocked"
 import { clearNotice, useNotice } from "@/hooks/notices"
 import { useAttempt } from "@/hooks/useAttempt"
+import { useKeyboardHeight } from "@/hooks/useKeyboardHeight"
 import { useRecordStore, useStoreState } from "@/hooks/useRecords"
 
 const SHOWN_MS = 6000
@@ -21,7 +21,7 @@ export function Pill({ isAtTop }: { isAtTop: boolean }): ReactElement | null {
   const store = useRecordStore()
   const attempt = useAttempt()
   const insets = useSafeAreaInsets()
-  const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0))
+  const keyboardHeight = useKeyboardHeight()
   const notice = useNotice()
   const undo = useStoreState(state => state.undo)
   // Under the lock screen a notice waits, unspoken, until the owner is back.

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { Keyboard, ScrollView, View } from "react-native"
 
-import { FLOATING_BUTTON_ROOM } from "./Screen"
+import { useEndPadding } from "./useEndPadding"
 
 /** The scrolling body of a screen that is neither a long list nor a form. */
 export function Scroll({
@@ -14,7 +14,7 @@ export function Scroll({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_ROOM }}
+      contentContainerStyle={useEndPadding()}
       onScrollBeginDrag={Keyboard.dismiss}
     >
       <View className={className}>{children}</View>

@@ -17,7 +17,7 @@ export function SectionHeading({ title, isUrgent, children }: Props): ReactEleme
       <Text
         role="heading"
         variant="label"
-        className={classes("shrink", isUrgent && "text-red-ink")}
+        className={classes("shrink py-2", isUrgent && "text-red-ink")}
       >
         {title}
       </Text>
