@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react"
-import { View } from "react-native"
+import { useEffect, type ReactElement, type ReactNode } from "react"
+import { AccessibilityInfo, View } from "react-native"
 
 import { classes } from "@/components/ui/classes"
 import { Text } from "@/components/ui/Text"
@@ -27,8 +27,12 @@ export function Field({ label, hint, error, className, children }: Props): React
 }
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
   return message ? (
-    <Text role="alert" aria-live="polite" variant="caption" className="font-medium text-red-ink">
+    <Text role="alert" variant="caption" className="font-medium text-red-ink">
       {message}
     </Text>
   ) : null

@@ -1,12 +1,15 @@
 import type { LucideIcon } from "lucide-react-native"
 import X from "lucide-react-native/icons/x"
-import type { ReactElement, ReactNode } from "react"
-import { View } from "react-native"
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react"
+import { AccessibilityInfo, View, type Text as NativeText } from "react-native"
 
 import { IconBadge } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import type { Hue } from "@/lib/hues"
+
+// A screen reader can't move to a title that is still sliding into view.
+const ARRIVAL_MS = 350
 
 export interface SheetHeading {
   title: string
@@ -23,11 +26,19 @@ interface Props extends SheetHeading {
 
 /** The frame of every sheet's content. */
 export function SheetBody({ title, message, icon, hue, children, onClose }: Props): ReactElement {
+  const heading = useRef<NativeText>(null)
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (heading.current) AccessibilityInfo.sendAccessibilityEvent(heading.current, "focus")
+    }, ARRIVAL_MS)
+    return () => clearTimeout(timer)
+  }, [title])
+
   return (
     <View role="dialog" aria-label={title} className="gap-3">
       <View className="min-h-11 flex-row items-center gap-3">
         {icon && <IconBadge icon={icon} hue={hue} />}
-        <Text role="heading" variant="title" numberOfLines={3} className="flex-1">
+        <Text ref={heading} role="heading" variant="title" numberOfLines={3} className="flex-1">
           {title}
         </Text>
         {onClose && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import type { ReactElement, Ref } from "react"
 import { Text as NativeText, type TextProps } from "react-native"
 
 import { classes } from "./classes"
@@ -13,6 +13,7 @@ const VARIANTS = {
 }
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>
   variant?: keyof typeof VARIANTS
 }
 
