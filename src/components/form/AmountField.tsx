@@ -7,6 +7,9 @@ import { formatForInput } from "@/lib/money/format"
 
 import { TextField, type TextFieldProps } from "./TextField"
 
+// The React Compiler skips a component that holds a BigInt literal.
+const NOTHING = 0n
+
 interface Props<Values extends FieldValues, Output> extends TextFieldProps<Values, Output> {
   isLarge?: boolean
 }
@@ -25,7 +28,7 @@ export function AmountField<Values extends FieldValues, Output>({
   return (
     <TextField
       inputMode="decimal"
-      placeholder={formatForInput(0n, country)}
+      placeholder={formatForInput(NOTHING, country)}
       className={isLarge ? "min-h-[72px] font-bold text-[32px]" : undefined}
       before={!country.symbolAfter && symbol}
       after={country.symbolAfter && symbol}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react"
+import type { ReactElement } from "react"
 import { Pressable, View } from "react-native"
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from "react-native-reanimated"
 
@@ -25,18 +25,14 @@ export function SlidingSwitch<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const tick = useHaptic()
-  const [trackWidth, setTrackWidth] = useState(0)
-  const width = trackWidth / options.length
+  const width = `${100 / options.length}%` as const
   const chosen = options.findIndex(option => option.value === value)
   const position = useDerivedValue(() => withSpring(chosen, SPRING))
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: position.get() * width }] }))
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${position.get() * 100}%` }],
+  }))
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className="flex-row rounded-[14px] bg-muted"
-      onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
-    >
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-[14px] bg-muted">
       <Animated.View
         style={[{ position: "absolute", top: 0, bottom: 0, padding: TRACK_PADDING, width }, slide]}
       >
