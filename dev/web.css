@@ -1,5 +1,8 @@
-/* A list measures nothing under `display: none` and then mounts every row. */
-[aria-hidden="true"][style*="display: none"] {
+/*
+ * Screens and tabs that are out of view keep their layout, as on a phone, and aren't painted or
+ * reached by the keyboard. Under `display: none` a list measures nothing and mounts every row.
+ */
+[aria-hidden="true"]:is([style*="display: none"], [style*="z-index: -1"] > *) {
   display: flex !important;
   visibility: hidden;
 }

@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from "@react-navigation/native"
-import { useState, type ReactElement } from "react"
+import { startTransition, useRef, useState, type ReactElement } from "react"
 
 import { Overlays } from "@/components/shell/Overlays"
 import { useColors } from "@/hooks/useColors"
@@ -16,6 +16,7 @@ export function Navigation(): ReactElement {
   const { telemetry } = useServices()
   const { background } = useColors()
   const container = useNavigationContainerRef()
+  const lastName = useRef("Home")
   const [routeName, setRouteName] = useState("Home")
   const [isAtTabs, setIsAtTabs] = useState(true)
   return (
@@ -24,10 +25,14 @@ export function Navigation(): ReactElement {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background, card: background } }}
       documentTitle={{ enabled: false }}
       onStateChange={state => {
-        const name = container.getCurrentRoute()?.name ?? routeName
-        if (name !== routeName) telemetry.track(`screen.${name}`)
-        setRouteName(name)
-        setIsAtTabs(state?.index === 0)
+        const name = container.getCurrentRoute()?.name ?? lastName.current
+        if (name !== lastName.current) telemetry.track(`screen.${name}`)
+        lastName.current = name
+        // The drawer can follow once the new screen is drawn.
+        startTransition(() => {
+          setRouteName(name)
+          setIsAtTabs(state?.index === 0)
+        })
       }}
     >
       <Overlays>

@@ -8,6 +8,8 @@ import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { useColors, type ColorToken } from "@/hooks/useColors"
 
+import { useWarmUp } from "./useWarmUp"
+
 const looks = {
   Home: { icon: House, hue: "blue" },
   Tasks: modules.Tasks,
@@ -16,6 +18,7 @@ const looks = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors()
+  useWarmUp(navigation)
   return (
     <View
       role="tablist"
