@@ -10,6 +10,7 @@ test("the other tabs are drawn ahead, out of sight", async ({ app }) => {
 
 test("a short swipe springs back, and a tap closes a swiped row", async ({ app }) => {
   const { mouse } = app.page
+  await app.page.emulateMedia({ reducedMotion: "no-preference" })
   await app.loadSample()
   await app.tap("Notes")
   const { y } = await app.part("note-heading").first().boundingBox()
