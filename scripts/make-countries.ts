@@ -20,10 +20,19 @@ const LATIN_SYMBOLS: Record<string, string> = {
 }
 // CLDR rounds these to whole units, but ISO 4217 gives them two decimals and banks print them.
 const BANKED_WITH_DECIMALS = ["AFN", "ALL", "PKR", "RSD"]
+// Prices there have a decimal comma, which the likeliest language's data or its fallback lacks.
+const PRICE_LANGUAGES: Record<string, string> = {
+  CW: "nl",
+  DZ: "fr",
+  MA: "fr",
+  MR: "fr",
+  PY: "es",
+  TN: "fr",
+}
 const RIGHT_TO_LEFT = /[\u0590-\u07bf\ufb1d-\ufdff]/
 
 function describe(code: string, name: string, currency: string): Country {
-  const { language } = new Intl.Locale(`und-${code}`).maximize()
+  const language = PRICE_LANGUAGES[code] ?? new Intl.Locale(`und-${code}`).maximize().language
   const locales = [`${language}-${code}`, `en-${code}`].slice(
     /^(ar|fa|he|ps)$/.test(language) ? 1 : 0
   )
