@@ -66,6 +66,16 @@ test.describe("with more than launch reads at once", () => {
     await expect(app.button(/^Kept/)).toBeVisible()
   })
 
+  test("quick add takes text at once, and reads it with the whole ledger", async ({
+    app,
+    page,
+  }) => {
+    await app.field("Quick add").fill("tea 2.50")
+    await finishReading(page)
+    await expect(app.part("quick-add")).toContainText("$2.50")
+    await expect(app.field("Quick add")).toBeFocused()
+  })
+
   test("a sheet that needs the rest waits for it", async ({ app, page }) => {
     await app
       .button(/Mark paid/)

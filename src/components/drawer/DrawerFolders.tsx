@@ -6,6 +6,7 @@ import type { ReactElement } from "react"
 import { Pressable, View } from "react-native"
 
 import { useFolderActions } from "@/components/folders/useFolderActions"
+import { WhenRead } from "@/components/shell/WhenRead"
 import { Icon } from "@/components/ui/Icon"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
@@ -34,9 +35,11 @@ export function DrawerFolders(): ReactElement {
           onPress={addFolder}
         />
       </View>
-      {folders.map(folder => (
-        <FolderCard key={folder.id} folder={folder} isCurrent={folder.id === shownId} />
-      ))}
+      <WhenRead>
+        {folders.map(folder => (
+          <FolderCard key={folder.id} folder={folder} isCurrent={folder.id === shownId} />
+        ))}
+      </WhenRead>
       {folders.length === 0 && (
         <Text variant="caption" className="-mt-2 px-2">
           Add one to keep related notes together.

@@ -1,10 +1,9 @@
 import { useRef, useState } from "react"
 
-import { useLedger } from "@/hooks/finance/useLedger"
 import { useAttempt } from "@/hooks/useAttempt"
 import { useHaptic } from "@/hooks/useHaptic"
 import { useNow } from "@/hooks/useNow"
-import { useRecordStore } from "@/hooks/useRecords"
+import { useRecordStore, useStoreState } from "@/hooks/useRecords"
 import { useCountry } from "@/hooks/useRegion"
 import { useSingleRun } from "@/hooks/useSingleRun"
 import {
@@ -17,6 +16,7 @@ import {
 import { describeSaved } from "@/lib/capture/kinds"
 import { saveEntry } from "@/lib/capture/save"
 import { newId } from "@/lib/ids"
+import { isAllRead } from "@/lib/records/store"
 
 import { useFullForm } from "./useFullForm"
 
@@ -41,12 +41,15 @@ const EMPTY: Draft = { text: "", picks: {} }
 export function useQuickAdd(afterSave: () => void): QuickAdd {
   const store = useRecordStore()
   const haptic = useHaptic()
-  const context = { ledger: useLedger(), now: useNow(), countryCode: useCountry().code }
+  const setting = { now: useNow(), countryCode: useCountry().code }
+  // Typing may start while launch is still reading the ledger; the preview follows once it has.
+  const ledger = useStoreState(state => (isAllRead(state) ? state.records : null))
+  const context = ledger && { ...setting, ledger }
   const isPrepared = useRef(false)
   const [{ text, picks, error }, setDraft] = useState(EMPTY)
   const attempt = useAttempt(message => setDraft(draft => ({ ...draft, error: message })))
   const fullForm = useFullForm(() => setDraft(EMPTY))
-  const entry = text.trim() === "" ? null : readEntry(text, picks, context)
+  const entry = !context || text.trim() === "" ? null : readEntry(text, picks, context)
 
   const saveThen = useSingleRun(async (next: (id: string | null) => void) => {
     if (!entry) return
@@ -70,11 +73,18 @@ export function useQuickAdd(afterSave: () => void): QuickAdd {
     text,
     error,
     entry,
-    prepare() {
-      if (!isPrepared.current) void prepareReading(context)
+    async prepare() {
+      if (isPrepared.current) return
       isPrepared.current = true
+      await store.whenRead()
+      const { records } = store.state.getState()
+      if (records) await prepareReading({ ...setting, ledger: records })
     },
-    type: typed => setDraft({ text: typed, picks: picksAfterEdit(picks, [text, typed], context) }),
+    type: typed =>
+      setDraft({
+        text: typed,
+        picks: context ? picksAfterEdit(picks, [text, typed], context) : {},
+      }),
     pick: picked => setDraft(draft => ({ text: draft.text, picks: { ...draft.picks, ...picked } })),
     save: () => saveThen(afterSave),
     openForm() {

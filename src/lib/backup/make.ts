@@ -43,6 +43,7 @@ export async function makeBackup(
   secret: BackupSecret | null,
   report: ReportProgress = ignoreProgress
 ): Promise<MadeBackup> {
+  await store.whenRead()
   let unreadable: Set<string> | null = null
   for (let tries = 1; ; tries++) {
     if (!secret && needsPassword(store.records()))

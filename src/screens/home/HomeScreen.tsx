@@ -12,7 +12,7 @@ import { WelcomeCard } from "@/components/home/WelcomeCard"
 import { NextReminders } from "@/components/reminders/NextReminders"
 import { DamageBanner } from "@/components/shell/DamageBanner"
 import { moduleNames, modules, useOpenModule } from "@/components/shell/modules"
-import { Opening, WhenRead } from "@/components/shell/WhenRead"
+import { WhenRead } from "@/components/shell/WhenRead"
 import { TodayTasks } from "@/components/tasks/TodayTasks"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
@@ -47,15 +47,7 @@ export function HomeScreen(): ReactElement {
       <Scroll>
         <View className="gap-3 px-4 pt-1">
           <DamageBanner />
-          <WhenRead
-            fallback={
-              <View className="h-[53px] rounded-[18px] bg-muted">
-                <Opening />
-              </View>
-            }
-          >
-            <QuickAddField offersExamples={isNew} />
-          </WhenRead>
+          <QuickAddField offersExamples={isNew} />
           <TileGrid>
             {moduleNames.map(name => (
               <Tile key={name} label={name} {...modules[name]} onPress={() => openModule(name)} />
