@@ -121,13 +121,15 @@ it("goes by the copy of the head whose pages are there", async () => {
   expect([last.damaged, last.records.notes.size]).toEqual([[], 10])
 })
 
-it("sweeps unlisted pages despite damage, unless one may be a missing page", async () => {
+it.each([
+  ["damaged", (values, key) => values.set(key, "{")],
+  ["missing", (values, key) => values.delete(key)],
+])("sweeps nothing while a page is %s", async (_, spoil) => {
   const phone = await openFullPhone()
   const { values } = phone.storage
-  values.set(phone.head.pages.notes[0], "{").delete(phone.head.pages.transactions[0])
+  spoil(values, phone.head.pages.notes[0])
   values.set("page/notes/stray", "[]").set("page/transactions/stray", "[]")
+  const before = new Map(values)
   await restart(phone)
-  expect([...values.keys()].filter(key => key.endsWith("stray"))).toEqual([
-    "page/transactions/stray",
-  ])
+  expect(values).toEqual(before)
 })

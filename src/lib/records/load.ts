@@ -48,7 +48,7 @@ export async function loadRecords(
   }
   const stored = new Set(storedKeys)
   const heads = copies.filter(isHead)
-  const head = heads.find(copy => lackingPages(copy, stored).length === 0) ?? heads.at(0)
+  const head = heads.find(copy => hasAllPages(copy, stored)) ?? heads.at(0)
   if (!head) return { outcome: "refused", problem: "settingsDamaged" }
 
   const listed = joinLists(collectionNames.map(name => head.pages[name]))
@@ -66,12 +66,10 @@ export async function loadRecords(
   const rest = listed.filter(key => !pages.has(key))
   await readPages(storage, rest, pages)
 
-  // Where a listed page is missing, one that isn't listed may be it.
-  const spared = lackingPages(head, stored).map(name => `${PAGE_PREFIX}${name}/`)
-  const deadKeys = storedKeys.filter(
-    key => !pages.has(key) && !spared.some(prefix => key.startsWith(prefix))
-  )
-  return { outcome: "opened", ...assemble(head, pages), deadKeys }
+  const { records, layout } = assemble(head, pages)
+  // After damage, a page that isn't listed may hold what was lost.
+  const deadKeys = damagedIn(layout).length > 0 ? [] : storedKeys.filter(key => !pages.has(key))
+  return { outcome: "opened", records, layout, deadKeys }
 }
 
 export async function storedPageKeys(storage: KeyValueStorage): Promise<string[]> {
@@ -82,8 +80,8 @@ export function damagedIn({ damaged }: Layout): CollectionName[] {
   return collectionNames.filter(name => damaged[name].length > 0)
 }
 
-function lackingPages({ pages }: Head, stored: ReadonlySet<string>): CollectionName[] {
-  return collectionNames.filter(name => pages[name].some(key => !stored.has(key)))
+function hasAllPages({ pages }: Head, stored: ReadonlySet<string>): boolean {
+  return collectionNames.every(name => pages[name].every(key => stored.has(key)))
 }
 
 async function readPages(
