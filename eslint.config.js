@@ -94,6 +94,8 @@ module.exports = [
       "import/no-restricted-paths": ["error", { zones }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "no-console": "error",
+      // Flags what the React Compiler would silently leave unoptimised.
+      "react-hooks/todo": "error",
       "no-restricted-imports": ["error", { paths: [iconBarrel], patterns: ["node:*"] }],
       "no-restricted-globals": ["error", ...missingGlobals.map(name => ({ name, message }))],
       "no-restricted-properties": ["error", ...missingProperties.map(ban => ({ ...ban, message }))],

@@ -41,7 +41,7 @@ export function MoneyCard(): ReactElement {
         <Icon icon={ChevronRight} color="muted-foreground" />
       </View>
       {headline && <BudgetBar name={headline.name} progress={headline} />}
-      {!headline && income > 0n && expense > 0n && (
+      {!headline && income > 0 && expense > 0n && (
         <FigureRow>
           <Figure label="In" value={income} className="text-green-ink" />
           <Figure label="Out" value={expense} />
