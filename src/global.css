@@ -43,6 +43,7 @@
       --color-amber-edge: #704200;
       --color-amber-wash: #fdf0d0;
       --color-amber-ink: #845000;
+      --color-amber-mark: #e39400;
 
       --color-orange-fill: #c64a12;
       --color-orange-edge: #86300a;
@@ -101,6 +102,7 @@
       --color-amber-edge: #704200;
       --color-amber-wash: #3b3120;
       --color-amber-ink: #f4c563;
+      --color-amber-mark: #f4c563;
 
       --color-orange-fill: #c64a12;
       --color-orange-edge: #86300a;

@@ -4,7 +4,7 @@ import type { Hue } from "@/lib/hues"
 
 import { useProvided } from "./useProvided"
 
-export const greyTokens = [
+export const loneTokens = [
   "background",
   "card",
   "sidebar",
@@ -15,11 +15,12 @@ export const greyTokens = [
   "outline",
   "thumb",
   "on-fill",
+  "amber-mark",
 ] as const
 export const hueRoles = ["fill", "edge", "wash", "ink"] as const
 
 /** The name of a `--color-` variable in global.css. */
-export type ColorToken = (typeof greyTokens)[number] | `${Hue}-${(typeof hueRoles)[number]}`
+export type ColorToken = (typeof loneTokens)[number] | `${Hue}-${(typeof hueRoles)[number]}`
 export type Colors = Record<ColorToken, string>
 
 export const ColorsContext = createContext<Colors | null>(null)

@@ -8,5 +8,6 @@ import { useColors } from "./useColors"
 export function useMarkColor(): (hue: Hue) => string {
   const colors = useColors()
   const role = useUniwind().theme === "dark" ? "ink" : "fill"
-  return hue => colors[`${hue}-${role}`]
+  // An amber dark enough for white text looks brown.
+  return hue => (hue === "amber" ? colors["amber-mark"] : colors[`${hue}-${role}`])
 }

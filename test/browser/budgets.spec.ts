@@ -1,7 +1,7 @@
 import { expect, test } from "../support/browser"
 import { entry } from "../support/finance"
 
-const AMBER = "rgb(168, 100, 0)"
+const AMBER = "rgb(227, 148, 0)"
 const RED = "rgb(207, 49, 64)"
 
 test("a budget's bar is amber at 90%, and red past its limit @check-8", async ({ app, page }) => {

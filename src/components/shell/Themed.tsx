@@ -4,11 +4,11 @@ import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from "r
 import { View } from "react-native"
 import { Uniwind, useCSSVariable, useUniwind } from "uniwind"
 
-import { ColorsContext, greyTokens, hueRoles, type Colors } from "@/hooks/useColors"
+import { ColorsContext, loneTokens, hueRoles, type Colors } from "@/hooks/useColors"
 import { useStoreState } from "@/hooks/useRecords"
 import { hueNames } from "@/lib/hues"
 
-const tokens = [...greyTokens, ...hueNames.flatMap(hue => hueRoles.map(role => `${hue}-${role}`))]
+const tokens = [...loneTokens, ...hueNames.flatMap(hue => hueRoles.map(role => `${hue}-${role}`))]
 const variables = tokens.map(token => `--color-${token}`)
 
 /** Applies the chosen theme, and reads its colours once for the whole app. */
