@@ -1,6 +1,5 @@
 import { requireFreeSpace, sizeOf } from "@/lib/files/streams"
 import { ignoreProgress, type ReportProgress } from "@/lib/progress"
-import { patchSettings } from "@/lib/records/changes"
 import type { Settings } from "@/lib/records/schemas/settings"
 import type { RecordStore } from "@/lib/records/store"
 import { createPlanner } from "@/lib/reminders/planner"
@@ -41,11 +40,7 @@ export async function stageRestore(
       try {
         await store.replaceAll({ ...contents.lists, settings })
       } catch (error) {
-        // The switch may have landed all the same. The files can go once the old data is saved as
-        // the live one again; failing that, they wait for the next launch.
-        await store
-          .commit(() => [patchSettings({})], { upkeep: true })
-          .then(staging.discard, () => undefined)
+        await staging.discardAfterFailedSave(store)
         throw error
       }
       staging.release()

@@ -17,6 +17,7 @@ export interface PageWriter {
   replace(applied: Applied): Promise<void>
   /** Removes the pages that no head lists. It never rejects, and keeps what fails for later. */
   sweep(): Promise<void>
+  isInDoubt(): boolean
 }
 
 export function createPageWriter(
@@ -57,6 +58,7 @@ export function createPageWriter(
   }
 
   return {
+    isInDoubt: () => inDoubt.size > 0,
     save(applied, settingsChanged) {
       if (inDoubt.size === 0) return write(planSave(layout, applied, settingsChanged))
       return write(planSave(layout, withRewrites(layout, applied, inDoubt), true))

@@ -60,6 +60,8 @@ export interface RecordStore {
   dropUndo(): void
   /** Switches to other data in one step, even if the present data didn't open. */
   replaceAll(lists: RecordLists): Promise<void>
+  /** Whether storage may hold a change that was reported as failed. The next save takes it back. */
+  isInDoubt(): boolean
 }
 
 export function isAllRead(state: StoreState): state is StoreState & { records: Records } {
@@ -161,6 +163,7 @@ export function createRecordStore({
     commit,
     open: () => (opening = enqueue(open)),
     whenRead: () => opening,
+    isInDoubt: () => writer.isInDoubt(),
     undo() {
       const offered = state.getState().undo
       // A commit that was already waiting may have withdrawn the offer by now.

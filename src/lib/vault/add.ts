@@ -16,7 +16,7 @@ export type Seal = (source: DocumentSource, report?: ReportProgress) => Promise<
 
 /**
  * Stores every document that `prepare` seals, and the changes of the action it returns, in one
- * commit. If anything fails, none of the files is left.
+ * commit. If anything fails, the files go, unless storage may hold their records.
  */
 export async function commitWithDocuments(
   store: RecordStore,
@@ -39,7 +39,7 @@ export async function commitWithDocuments(
       return [...docs.map(doc => put("vaultDocs", doc)), ...(action ? action(records, now) : [])]
     }, options)
   } catch (error) {
-    await staging.discard()
+    await staging.discardAfterFailedSave(store)
     throw error
   }
   staging.release()

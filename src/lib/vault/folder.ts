@@ -1,5 +1,6 @@
 import { discardFile } from "@/lib/files/streams"
 import { newId } from "@/lib/ids"
+import { patchSettings } from "@/lib/records/changes"
 import type { RecordStore, StoreState } from "@/lib/records/store"
 import type { Files } from "@/lib/services/files"
 
@@ -13,22 +14,30 @@ export interface Staging {
   /** Their records are stored. */
   release(): void
   discard(): Promise<void>
+  /** A failed save may have landed. Unless that is ruled out, the files wait for the next launch. */
+  discardAfterFailedSave(store: RecordStore): Promise<void>
 }
 
 export function startStaging(files: Files): Staging {
   const paths: string[] = []
   const release = (): void => paths.splice(0).forEach(path => stagedPaths.delete(path))
+  async function discard(): Promise<void> {
+    for (const path of paths) await discardFile(files, path)
+    release()
+  }
   return {
     release,
+    discard,
     newPath() {
       const path = `${VAULT_FOLDER}/${newId()}`
       paths.push(path)
       stagedPaths.add(path)
       return path
     },
-    async discard() {
-      for (const path of paths) await discardFile(files, path)
-      release()
+    async discardAfterFailedSave(store) {
+      if (store.isInDoubt())
+        await store.commit(() => [patchSettings({})], { upkeep: true }).catch(() => undefined)
+      if (!store.isInDoubt()) await discard()
     },
   }
 }

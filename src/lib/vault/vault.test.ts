@@ -101,6 +101,19 @@ it("stores bytes from memory and other records in one transaction", async () => 
   expect(phone.storage.writes).toHaveLength(before + 1)
 })
 
+it("keeps the file of a document whose save landed unnoticed", async () => {
+  const { setMany, faults } = phone.storage
+  phone.storage.setMany = async entries => {
+    await setMany(entries)
+    Object.assign(faults, { failReads: true, writesLeft: 0 })
+    throw new Error("The answer was lost")
+  }
+  await expect(add(phone.pick("a", "12345"))).rejects.toThrow("lost")
+  faults.failReads = false
+  const [doc] = (await phone.launch()).store.records().vaultDocs.all()
+  expect(String(await phone.files.bytesOf((await open(doc)).path))).toBe("12345")
+})
+
 it("sorts and searches by name", async () => {
   for (const name of ["scan 10.pdf", "Éte.jpg", "Scan 2.pdf"]) {
     phone.wait(1000)
