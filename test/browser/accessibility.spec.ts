@@ -9,8 +9,12 @@ import { Guide } from "../support/tour/guide"
 const ROUTES = "src/navigation/routes"
 
 async function graveViolations(page) {
+  // Sending axe's source costs more than a check, so each page is sent it once.
+  const axeSource = (await page.evaluate(() => "axe" in window)) ? "// Loaded" : undefined
   // Legacy mode checks in the page itself, where the default opens another for every run.
-  const axe = new AxeBuilder({ page }).options({ resultTypes: ["violations"] }).setLegacyMode()
+  const axe = new AxeBuilder({ page, axeSource })
+    .options({ resultTypes: ["violations"] })
+    .setLegacyMode()
   return (await axe.analyze()).violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`))
@@ -36,6 +40,13 @@ for (const { name, routes, isFresh, walk } of tour) {
     expect(events).toEqual(expect.arrayContaining(routes.map(route => `screen.${route}`)))
   })
 }
+
+test("axe reports faults, on a page's later checks too", async ({ app, page }) => {
+  expect(await graveViolations(page)).toEqual([])
+  await app.button("Search").evaluate(button => button.removeAttribute("aria-label"))
+  await app.heading("Welcome to Pocketfold").evaluate(text => (text.style.color = "silver"))
+  expect((await graveViolations(page)).join()).toMatch(/^button-name.*color-contrast/s)
+})
 
 test("the tour visits every route", () => {
   // Read as text, since importing a route would load React Native.

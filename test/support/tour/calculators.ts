@@ -3,7 +3,7 @@ import type { Leg } from "./guide"
 const INPUTS = {
   EMI: { "Loan amount": "2500000", "Yearly interest rate": "8.5", Term: "240" },
   GST: { "Amount before GST": "1200", "GST rate": "18" },
-  Tax: { "Taxable income": "1850000" },
+  Tax: { "Taxable income": "1850000", "Slab 1 rate": "20" },
   Percentage: { Percent: "15", Of: "240" },
   "Salary date": { "Pay day of the month": "28" },
   Discount: { Price: "180", Discount: "25" },
@@ -22,6 +22,7 @@ export const calculatorLegs: Leg[] = [
         await guide.tap(name)
         await guide.fill(fields)
         await guide.screen(name, "Calculate")
+        if (name === "EMI") await guide.peek("Year of the loan", "Year 1 of 20")
         await guide.tap("Back")
       }
       await guide.screen("BMI, refused", "BMI", "Calculate")

@@ -60,12 +60,15 @@ export const financeLegs: Leg[] = [
       await app.button("Mar 4, 2027").waitFor()
       await guide.screen("A question about the file")
       await guide.screen("The statement's rows", "Mar 4, 2027")
-      await guide.peek("Columns", "Columns")
+      await guide.sheet("Columns", "Columns")
+      await guide.peek("A column's role", /^Description/)
+      await guide.peek("The order of dates", "Close", "Month first")
       await guide.peek("Skipped rows", /rows? skipped/)
       await guide.peek("Import into", /^Into /)
       await guide.peek("A row's menu", /^Corner bakery/)
       await app.choice(/new payees/).click()
       await guide.screen("New payees")
+      await guide.peek("A payee's category", /^Corner bakery/)
     },
   },
 ]

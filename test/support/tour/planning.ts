@@ -35,6 +35,16 @@ export const planningLegs: Leg[] = [
     },
   },
   {
+    name: "a first reminder",
+    routes: [],
+    isFresh: true,
+    async walk(guide, app) {
+      await app.set("inexactAlarms", true)
+      await guide.fill({ "Quick add": "remind me to stretch tomorrow 7am" })
+      await guide.sheet("Exact alarms", "Add")
+    },
+  },
+  {
     name: "bills",
     routes: ["Bills"],
     async walk(guide, app) {

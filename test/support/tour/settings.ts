@@ -14,6 +14,7 @@ export const settingsLegs: Leg[] = [
       await guide.screen("Country", /^United States/)
       await guide.screen("Usage log", "Back", "View the log")
       await guide.peek("Erase everything", "Back", "Erase everything")
+      await guide.peek("Make a backup", "Back up now")
       await app.toggle(/^App lock/).click()
       await guide.peek("Choose a PIN")
     },
@@ -21,27 +22,31 @@ export const settingsLegs: Leg[] = [
   {
     name: "backup and restore",
     routes: [],
-    isFresh: true,
     async walk(guide, app) {
-      await guide.tap("Try “groceries 45”", "Add")
       await guide.open("Settings")
-      await guide.sheet("Make a backup", "Back up now")
-      await guide.sheet("Choose a backup password", /^With a password/)
+      await guide.sheet("Enter the PIN", "Back up now")
+      await app.enterPin()
       await guide.fill({ Password: BACKUP_PASSWORD, "Repeat the password": BACKUP_PASSWORD })
+      await guide.sheet("Choose a backup password")
       await guide.sheet("The backup is ready", "Back up", "Dismiss")
       const saving = app.page.waitForEvent("download")
       await guide.tap("Save to device")
       const backup = readFileSync(await (await saving).path())
 
-      await app.pick("Restore a backup", fileOf("notes.json", "[]"))
+      await app.run("uninstall")
+      await app.restart()
+      await app.pick("Restore", fileOf("notes.json", "[]"))
       await app.button("OK").waitFor()
       await guide.peek("Nothing was restored")
-      await app.pick("Restore a backup", fileOf("backup.json", backup))
+      await app.pick("Restore", fileOf("backup.json", backup))
       await guide.fill({ "Backup password": BACKUP_PASSWORD })
       await guide.sheet("The backup's password")
       await guide.tap("Open backup")
       await app.button("Replace everything").waitFor()
       await guide.sheet("Restore this backup")
+      await guide.tap("Replace everything")
+      await app.button("Forgot PIN?").waitFor()
+      await guide.sheet("Backup restored")
     },
   },
   {

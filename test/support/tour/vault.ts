@@ -10,17 +10,35 @@ export const vaultLegs: Leg[] = [
       await guide.open("Vault")
       await guide.screen("Vault")
       await guide.peek("Sort documents", /^Sort by/)
-      await guide.peek("Add a photo", "Add a photo")
+      await app.set("denyCamera", true)
+      await guide.sheet("Add a photo", "Add a photo")
+      await guide.peek("The camera isn't allowed", "Take a photo")
       await guide.peek("A document's password", /^Passport scan/)
+      await guide.tap(/^Options for Passport/, "Delete")
+      await guide.peek("Delete without the password", "Delete without the password")
       await guide.sheet("A document's menu", BILL)
       await guide.peek("Rename a document", "Rename")
       await guide.peek("Set a password", BILL, "Set password")
       await guide.sheet("Expiry date", BILL, "Set expiry date")
       await guide.peek("Expiry reminder", /^In 1 year/)
+      await app.pick("Add", fileOf("Keys.kdbx", "keys"))
+      await guide.peek("No app opens it", /^Keys.kdbx/)
       await app.set("disk", "full")
       await app.pick("Add", fileOf("Lease.pdf", "%PDF"))
       await app.button("OK").waitFor()
       await guide.peek("Refused files")
+    },
+  },
+  {
+    name: "work in progress",
+    routes: [],
+    isFresh: true,
+    async walk(guide, app) {
+      await guide.open("Vault")
+      // Encryption that never ends keeps the sheet open.
+      await app.page.evaluate(() => void (crypto.subtle.encrypt = () => new Promise(() => {})))
+      await app.pick("Add", fileOf("Lease.pdf", "%PDF"))
+      await guide.sheet("Progress")
     },
   },
   {
