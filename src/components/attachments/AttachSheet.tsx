@@ -65,7 +65,7 @@ function VaultChoices({ attachedIds, close }: Props): ReactElement | null {
   const isSearchable = total > SHOWN
   return (
     <>
-      <Text role="heading" variant="strong" className="mt-1">
+      <Text role="heading" variant="label" className="mt-1">
         From the vault
       </Text>
       {isSearchable && (

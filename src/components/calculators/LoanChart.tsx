@@ -4,13 +4,15 @@ import { PieChart } from "react-native-gifted-charts"
 
 import { Text } from "@/components/ui/Text"
 import { useColors } from "@/hooks/useColors"
+import { useMarkColor } from "@/hooks/useMarkColor"
 
 /** How all that is paid divides into principal and interest. */
 export function LoanChart({ interestShare }: { interestShare: number }): ReactElement {
   const colors = useColors()
+  const markColor = useMarkColor()
   const parts = [
-    { name: "Principal", value: 100 - interestShare, color: colors["teal-ink"] },
-    { name: "Interest", value: interestShare, color: colors["orange-fill"] },
+    { name: "Principal", value: 100 - interestShare, color: markColor("teal") },
+    { name: "Interest", value: interestShare, color: markColor("orange") },
   ]
   return (
     <View className="flex-row items-center gap-4">

@@ -23,7 +23,9 @@ export function ResultFigure({ shown, copied, className }: Props): ReactElement 
   const hue = useHue()
   const { width, fontScale } = useWindowDimensions()
   const fitting = (width - ROOM_BESIDE) / (shown.length * CHARACTER_WIDTH * fontScale)
-  const fontSize = Math.max(16, Math.min(32, Math.floor(fitting)))
+  // Words may take a second line, where a number has to stay whole.
+  const isPhrase = /[a-z], /.test(shown)
+  const fontSize = Math.max(isPhrase ? 22 : 16, Math.min(32, Math.floor(fitting)))
   return (
     <View className="-mr-2 flex-row items-center gap-1">
       <Text

@@ -19,7 +19,7 @@ const LINKS = [
 export function FinanceLinks(): ReactElement {
   const navigation = useNavigation()
   return (
-    <View className="flex-row rounded-[18px] bg-muted">
+    <View className="flex-row rounded-[18px] bg-muted px-1.5">
       {LINKS.map(([name, icon]) => (
         <Pressable
           key={name}

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
+import ChevronRight from "lucide-react-native/icons/chevron-right"
 import type { ReactElement } from "react"
 import { Pressable, View } from "react-native"
 
 import { BillsLink } from "@/components/bills/BillsLink"
 import { Card } from "@/components/ui/Card"
+import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { useLedger } from "@/hooks/finance/useLedger"
 import { headlineOf, monthBudget } from "@/lib/finance/budgets"
@@ -36,9 +38,10 @@ export function TotalsCard({ month }: { month: string }): ReactElement {
         {headline ? (
           <BudgetBar name={headline.name} progress={headline} />
         ) : (
-          <Text variant="label" className="text-green-ink">
-            Set a budget
-          </Text>
+          <View className="-mr-1 flex-row items-center justify-between">
+            <Text variant="label">Set a budget</Text>
+            <Icon icon={ChevronRight} size={18} color="muted-foreground" />
+          </View>
         )}
         {headline?.level !== "over" && overspent.length > 0 && (
           <Text variant="caption" numberOfLines={2} className="text-red-ink">

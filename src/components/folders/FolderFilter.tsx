@@ -25,7 +25,7 @@ export function FolderFilter({ folderId, onChange }: Props): ReactElement | null
 
   if (folders.length === 0) return null
   return (
-    <View role="radiogroup" aria-label="Folder">
+    <View role="radiogroup" aria-label="Folder" className="border-b border-border pb-1.5">
       <ScrollView
         ref={scroller}
         horizontal

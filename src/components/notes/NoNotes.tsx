@@ -44,7 +44,7 @@ export function NoNotes({ folder, isSearching, onWrite, onShowAll }: Props): Rea
       <Button variant="tinted" label="Write your first note" onPress={onWrite} />
       <Button
         variant="ghost"
-        label="Import and export"
+        label="Or import your notes"
         onPress={() => navigation.navigate("NoteTransfer")}
       />
     </EmptyState>

@@ -5,6 +5,7 @@ import type { ReactElement } from "react"
 import { Pressable, View } from "react-native"
 
 import { BillState } from "@/components/bills/BillState"
+import { EntryBadge } from "@/components/finance/EntryLook"
 import { modules } from "@/components/shell/modules"
 import { classes } from "@/components/ui/classes"
 import { IconBadge } from "@/components/ui/Icon"
@@ -34,7 +35,11 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
       className="min-h-14 flex-row items-center gap-3 border-b border-border px-4 py-2.5 active:bg-muted"
       onPress={() => openReminder(reminder)}
     >
-      <IconBadge icon={icon} hue={isPast ? "slate" : hue} />
+      {isBill(reminder) && !isPast ? (
+        <EntryBadge entry={reminder.bill} />
+      ) : (
+        <IconBadge icon={icon} hue={isPast ? "slate" : hue} />
+      )}
       <View className="flex-1">
         <Text
           numberOfLines={2}
@@ -47,9 +52,9 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
           {snoozedUntil !== null && <Fact icon={AlarmClock} text="Snoozed" />}
           {repeat !== "none" && <Fact icon={RepeatIcon} text={repeatLabels[repeat]} />}
           {status === "cancelled" && <Fact icon={Check} text="Task done" />}
-          {isBill(reminder) && <BillState reminder={reminder} />}
         </Facts>
       </View>
+      {isBill(reminder) && <BillState reminder={reminder} />}
     </Pressable>
   )
 }

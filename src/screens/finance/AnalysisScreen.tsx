@@ -47,7 +47,7 @@ export function AnalysisScreen(): ReactElement {
             value={type}
             onChange={setType}
           />
-          <MonthChange type={type} before={before} now={now} />
+          {before[type] + now[type] > 0 && <MonthChange type={type} before={before} now={now} />}
         </View>
         {ranked.length > 0 ? (
           <CategoryPie ranked={ranked} onOpen={openEntries} />
@@ -59,7 +59,7 @@ export function AnalysisScreen(): ReactElement {
           >
             <Button
               variant="tinted"
-              label="Add an entry"
+              label={type === "income" ? "Record income" : "Record an expense"}
               onPress={() => navigation.navigate("TransactionForm", { draft: { type } })}
             />
           </EmptyState>

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import SearchX from "lucide-react-native/icons/search-x"
 import { useDeferredValue, useEffect, useState, type ReactElement } from "react"
 import { ScrollView, View } from "react-native"
@@ -23,6 +23,7 @@ import { findEntries, transactionSearch, type EntryFilter } from "@/lib/finance/
 type Params = { month?: string; filter?: EntryFilter; query?: string; isSearch?: boolean }
 
 export function EntriesScreen({ route: { params } }: StaticScreenProps<Params>): ReactElement {
+  const navigation = useNavigation()
   const ledger = useLedger()
   const country = useCountry()
   const format = useDateFormat()
@@ -34,6 +35,7 @@ export function EntriesScreen({ route: { params } }: StaticScreenProps<Params>):
   const query = useDeferredValue(typed)
   const wanted = { ...filter, query, month: span === "month" ? month : undefined }
   const entries = findEntries(ledger, wanted, country)
+  const hasEntries = ledger.transactions.size > 0
   const spans = [
     { value: "month", label: format.month(month) },
     { value: "all", label: "All time" },
@@ -82,10 +84,21 @@ export function EntriesScreen({ route: { params } }: StaticScreenProps<Params>):
         whenEmpty={
           <EmptyState
             icon={SearchX}
-            title="No entries match"
-            message="Try other words, or fewer filters."
+            title={hasEntries ? "No entries match" : "No entries yet"}
+            message={
+              hasEntries
+                ? "Try other words, or fewer filters."
+                : "What you record in Finance can be searched and filtered here."
+            }
           >
-            {span === "month" && (
+            {!hasEntries && (
+              <Button
+                variant="tinted"
+                label="Record an expense"
+                onPress={() => navigation.navigate("TransactionForm", {})}
+              />
+            )}
+            {hasEntries && span === "month" && (
               <Button variant="tinted" label="Search all time" onPress={() => setSpan("all")} />
             )}
           </EmptyState>

@@ -37,6 +37,7 @@ export function UsageLogScreen(): ReactElement {
           <IconButton
             icon={Trash}
             label="Clear the log"
+            color="red-ink"
             disabled={isEmpty}
             onPress={usageLog.clear}
           />
@@ -50,7 +51,7 @@ export function UsageLogScreen(): ReactElement {
           data={entries}
           renderItem={({ item }) => <LogRow entry={item} />}
           ListHeaderComponent={
-            <Text variant="caption" className="px-4 pb-2">
+            <Text variant="caption" className="border-b border-border px-4 pb-3">
               {ABOUT}
             </Text>
           }

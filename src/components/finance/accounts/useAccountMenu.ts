@@ -27,6 +27,11 @@ export function useAccountMenu(): (item: AccountBalance) => Promise<void> {
       ],
       items: [
         {
+          label: "Rename or edit",
+          icon: Pencil,
+          onPress: () => navigation.navigate("AccountForm", { id }),
+        },
+        {
           label: "See entries",
           icon: List,
           onPress: () => navigation.navigate("Entries", { filter: { accountIds: [id] } }),
@@ -36,11 +41,6 @@ export function useAccountMenu(): (item: AccountBalance) => Promise<void> {
           icon: ArrowLeftRight,
           onPress: () =>
             navigation.navigate("TransactionForm", { draft: { type: "transfer", accountId: id } }),
-        },
-        {
-          label: "Rename or edit",
-          icon: Pencil,
-          onPress: () => navigation.navigate("AccountForm", { id }),
         },
         {
           label: "Delete",

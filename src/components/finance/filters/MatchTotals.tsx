@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { Amount } from "@/components/ui/Amount"
 import { Card } from "@/components/ui/Card"
 import { Text } from "@/components/ui/Text"
 import { totalsByCategory, totalsOf } from "@/lib/finance/totals"
@@ -15,17 +16,24 @@ export function MatchTotals({ entries }: { entries: readonly Transaction[] }): R
   return (
     <Card>
       <View testID="matches" className="gap-2">
-        <Text variant="label" aria-live="polite">
-          {countOf(entries.length, "entry", "entries")}
-        </Text>
-        <FigureRow>
-          {income > 0 && <Figure label="Income" value={income} className="text-green-ink" />}
-          {expense > 0 && <Figure label="Expense" value={expense} />}
-          {income > 0 && expense > 0 && <Figure label="Net" value={balance} />}
+        <View className="flex-row flex-wrap justify-between gap-x-4">
+          <Text variant="label" aria-live="polite">
+            {countOf(entries.length, "entry", "entries")}
+          </Text>
           {moved !== undefined && (
-            <Figure label="Transfers" value={moved} className="text-muted-foreground" />
+            <View accessible className="flex-row gap-1.5">
+              <Text variant="caption">Transfers</Text>
+              <Amount value={moved} variant="caption" />
+            </View>
           )}
-        </FigureRow>
+        </View>
+        {income + expense > 0 && (
+          <FigureRow>
+            {income > 0 && <Figure label="Income" value={income} className="text-green-ink" />}
+            {expense > 0 && <Figure label="Expense" value={expense} />}
+            {income > 0 && expense > 0 && <Figure label="Net" value={balance} />}
+          </FigureRow>
+        )}
       </View>
     </Card>
   )
