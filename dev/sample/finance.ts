@@ -26,24 +26,24 @@ const ACCOUNTS = [
   ["savings", "Savings", 500_000],
 ] as const
 const LIMITS = [
-  [null, 250_000],
+  [null, 220_000],
   ["food", 20_000],
-  ["groceries", 35_000],
+  ["groceries", 42_000],
   ["shopping", 9000],
 ] as const
 const MONTHLY: [day: string, ...Entry][] = [
   ["01", "income", "bank", "salary", "Monthly pay", 340_000],
-  ["02", "expense", "bank", "housing", "Rent", 115_000],
+  ["02", "expense", "bank", "housing", "Rent", 95_000],
   ["03", "transfer", "bank", "savings", "", 60_000],
-  ["05", "expense", "bank", "bills", "Electricity", 7200],
+  ["05", "expense", "bank", "bills", "Electricity", 9400],
   ["08", "transfer", "bank", "cash", "Cash machine", 15_000],
-  ["20", "transfer", "bank", "card", "Card bill", 60_000],
+  ["20", "transfer", "bank", "card", "Card bill", 68_000],
   ["28", "income", "savings", "interest", "", 1850],
 ]
 const HABITS: [everyDays: number, ...Entry][] = [
   [2, "expense", "cash", "food", "Coffee", 380],
   [3, "expense", "cash", "transport", "Metro", 320],
-  [5, "expense", "card", "groceries", "Corner market", 4600],
+  [5, "expense", "card", "groceries", "Corner market", 6200],
   [9, "expense", "card", "food", "Dinner out", 3400],
   [13, "expense", "card", "entertainment", "Cinema", 1800],
   [23, "expense", "card", "shopping", "Clothes", 7900],

@@ -38,11 +38,11 @@ const NOTES: [hoursAgo: number, title: string, body: string, folderId?: string][
   [
     50,
     "Flat measurements",
-    "Living room window 142 × 160 cm\nAlcove 88 cm wide, 35 cm deep",
+    "Living room window 142 × 160 cm.\nAlcove 88 cm wide, 35 cm deep.",
     "sample-flat",
   ],
   [
-    5,
+    2,
     "Market list",
     "- [x] Tomatoes\n- [ ] Coriander\n- [ ] Two limes\n- [x] Rye bread\n- [ ] Olive oil",
   ],
