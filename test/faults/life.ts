@@ -1,6 +1,7 @@
 import assert from "node:assert/strict"
 
 import { UserFacingError } from "@/lib/errors"
+import { sweepOrphans } from "@/lib/vault/folder"
 
 import { checkFiles, checkNotifications, checkSecrets, checkStorage, requireOneOf } from "./checks"
 import { observe } from "./observe"
@@ -10,6 +11,12 @@ import { createWorld } from "./world"
 
 const TROUBLE_ODDS = 0.45
 const STEPS_SHOWN = 12
+
+/** On a phone a step can take minutes, so a sweep may fall anywhere in it. */
+async function sweepAfter(ticks, { store, services }) {
+  while (ticks-- > 0) await null
+  await sweepOrphans(store, services.files).catch(services.telemetry.recordError)
+}
 
 /** Takes one phone from a fresh install through `length` steps, and counts what happens. */
 export async function live({ seed, length, isLarge }, count: (event: string) => void) {
@@ -63,6 +70,7 @@ export async function live({ seed, length, isLarge }, count: (event: string) => 
     step.expect?.(after)
 
     running.face(dice.chance(TROUBLE_ODDS) ? randomTrouble(dice) : CALM)
+    if (dice.chance(0.2)) void sweepAfter(dice.below(400), world.app)
     const { outcome, error } = await running.attempt(() => step.run(world.app))
     story.push([`${name}: ${outcome}`, ...running.blows()].join(", "))
     count(outcome)

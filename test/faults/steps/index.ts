@@ -24,7 +24,17 @@ const weighted = (weights, usual) =>
   stepNames.flatMap(name => Array(weights[name] ?? usual).fill(name))
 
 const EVERYDAY = weighted(
-  { erase: 1, resetPin: 1, restore: 2, addNote: 6, editNote: 6, toggleLock: 8, undo: 12, wait: 9 },
+  {
+    erase: 1,
+    resetPin: 1,
+    restore: 2,
+    addNote: 6,
+    editNote: 6,
+    toggleLock: 8,
+    toggleAttached: 8,
+    undo: 12,
+    wait: 9,
+  },
   3
 )
 /** Megabytes at a time, which are stored in several transactions. */
