@@ -34,6 +34,7 @@ function OverwriteSheet({ backup: { createdAt, gaps, lists }, close }: Props): R
       icon={ArchiveRestore}
       title="Restore this backup?"
       message={`It was made on ${made}. It replaces everything in Pocketfold, settings and PIN included, and this can’t be undone.`}
+      onClose={close}
     >
       <GapsBanner gaps={gaps} />
       <CountsTable lists={lists} />

@@ -40,21 +40,24 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
       ) : (
         <IconBadge icon={icon} hue={isPast ? "slate" : hue} />
       )}
-      <View className="flex-1">
-        <Text
-          numberOfLines={2}
-          className={classes("font-medium", isPast && "text-muted-foreground")}
-        >
-          {title}
-        </Text>
-        <Facts>
-          <Fact text={format.instant(ringTime(reminder))} />
-          {snoozedUntil !== null && <Fact icon={AlarmClock} text="Snoozed" />}
-          {repeat !== "none" && <Fact icon={RepeatIcon} text={repeatLabels[repeat]} />}
-          {status === "cancelled" && <Fact icon={Check} text="Task done" />}
-        </Facts>
+      {/* An amount that would squeeze the title goes below it. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+        <View className="grow basis-36">
+          <Text
+            numberOfLines={2}
+            className={classes("font-medium", isPast && "text-muted-foreground")}
+          >
+            {title}
+          </Text>
+          <Facts>
+            <Fact text={format.instant(ringTime(reminder))} />
+            {snoozedUntil !== null && <Fact icon={AlarmClock} text="Snoozed" />}
+            {repeat !== "none" && <Fact icon={RepeatIcon} text={repeatLabels[repeat]} />}
+            {status === "cancelled" && <Fact icon={Check} text="Task done" />}
+          </Facts>
+        </View>
+        {isBill(reminder) && <BillState reminder={reminder} />}
       </View>
-      {isBill(reminder) && <BillState reminder={reminder} />}
     </Pressable>
   )
 }

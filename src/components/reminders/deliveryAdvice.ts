@@ -24,7 +24,8 @@ export const deliveryAdvice: Record<DeliveryProblem, Advice> = {
   },
   inexact: {
     title: "Reminders may be late",
-    message: "Android can hold them back for up to an hour unless you allow alarms and reminders.",
+    message:
+      "Android can hold a reminder back for up to an hour unless you allow alarms and reminders.",
     button: "Open settings",
   },
 }
