@@ -31,6 +31,19 @@ export function byDay(entries: readonly Transaction[]): Transaction[][] {
   return [...days.keys()].sort().map(date => days.get(date) ?? [])
 }
 
+/** A list starts with as many days as a month can have. */
+export const FIRST_DAYS = 31
+const SAMPLE_SIZE = 1000
+
+/** The entries of the latest `count` days that have any, or of a few more. A sample sets the bar. */
+export function latestDays(entries: readonly Transaction[], count: number): readonly Transaction[] {
+  const stride = Math.ceil(entries.length / SAMPLE_SIZE)
+  const sampled = new Set<string>()
+  for (let index = 0; index < entries.length; index += stride) sampled.add(entries[index].date)
+  const earliest = [...sampled].sort().at(-count)
+  return earliest === undefined ? entries : entries.filter(entry => entry.date >= earliest)
+}
+
 /** Entries under a heading for each day, newest first. */
 export function withDayHeadings(entries: readonly Transaction[]): (DayHeading | Transaction)[] {
   const parts: (DayHeading | Transaction)[][] = []

@@ -1,8 +1,10 @@
 import { UserFacingError } from "@/lib/errors"
+import { groupBy, joinLists } from "@/lib/lists"
 import { MAX_DECIMALS, moneyOf, THOUSANDTHS_PER_MINOR } from "@/lib/money/amount"
 import type { Country } from "@/lib/money/country"
 import { parseStoredAmount } from "@/lib/money/parse"
 import type { Transaction } from "@/lib/records/schemas/finance"
+import { cached } from "@/lib/records/views"
 import { fold, holdsAll, searchTerms } from "@/lib/search/fold"
 import { createTableSearch } from "@/lib/search/tableSearch"
 
@@ -21,7 +23,14 @@ export interface EntryFilter {
 type Entries = readonly Transaction[]
 type EntryTest = (entry: Transaction) => boolean
 
-export const transactionSearch = createTableSearch((entry: Transaction) => entry.note)
+const positionsByCategory = cached((entries: Entries) =>
+  groupBy(entries.keys(), at => entries[at].categoryId)
+)
+
+export const transactionSearch = createTableSearch<Transaction>(
+  entry => entry.note,
+  positionsByCategory
+)
 
 export function filterEntries(
   entries: Entries,
@@ -58,23 +67,16 @@ function amountTest(query: string, country: Country): EntryTest | null {
 }
 
 function matching({ transactions, categories }: Ledger, query: string, country: Country): Entries {
-  const byNote = transactionSearch.find(transactions, query)
   const terms = searchTerms(query)
   const named = categories.all().filter(({ name }) => holdsAll(fold(name), terms))
   const hasAmount = amountTest(query, country)
-  if (named.length === 0 && !hasAmount) return byNote
-  const categoryIds = new Set<string | null>(named.map(({ id }) => id))
-  const hasCategories = categoryIds.size > 0
-  const all = transactions.all()
-  const found: Transaction[] = []
-  // Both lists are in the table's order, so one walk joins them.
-  for (let index = 0, next = 0; index < all.length; index++) {
-    const entry = all[index]
-    if (entry === byNote[next]) found.push(byNote[next++])
-    else if ((hasCategories && categoryIds.has(entry.categoryId)) || hasAmount?.(entry))
-      found.push(entry)
-  }
-  return found
+  if (named.length === 0 && !hasAmount) return transactionSearch.find(transactions, query)
+  return transactionSearch.find(transactions, query, entries => {
+    const positions = joinLists(named.map(({ id }) => positionsByCategory(entries).get(id) ?? []))
+    for (let at = 0; hasAmount && at < entries.length; at++)
+      if (hasAmount(entries[at])) positions.push(at)
+    return positions
+  })
 }
 
 /** Entries whose note, amount or category name fits the query, in one month or, without one, ever. */

@@ -1,49 +1,94 @@
+import { joinLists } from "@/lib/lists"
 import type { Identified, Table } from "@/lib/records/table"
 import { cached } from "@/lib/records/views"
 import { createPacer } from "@/lib/scheduling"
 
 import { fold, holdsAll, searchTerms } from "./fold"
 
+/** Gives positions among a page's records. */
+type PickInPage<Item> = (records: readonly Item[]) => readonly number[]
+
 export interface TableSearch<Item extends Identified> {
-  /** The matching records, in the table's order. */
-  find(table: Table<Item>, query: string): Item[]
+  /** The matching records and those that `besides` picks, in the table's order. */
+  find(table: Table<Item>, query: string, besides?: PickInPage<Item>): Item[]
   /** Folds the text ahead of the first query, a slice at a time. */
   prepare(table: Table<Item>): Promise<void>
 }
 
+interface FoldedPage {
+  /** One text a page lets the engine's own search skip the records that don't match. */
+  text: string
+  /** Where each record's text starts, and then where the last one ends. */
+  starts: number[]
+  latest?: { terms: readonly string[]; found: readonly number[] }
+}
+
+/** The positions of the records that hold the term. */
+function scan({ text, starts }: FoldedPage, term: string): number[] {
+  const found: number[] = []
+  let next = 1
+  for (let at = text.indexOf(term); at >= 0; at = text.indexOf(term, starts[next++])) {
+    while (starts[next] <= at) next++
+    found.push(next - 1)
+  }
+  return found
+}
+
+/** Typing on can only narrow a search, so once few records are left, only they are read again. */
+function findInPage(page: FoldedPage, longestFirst: readonly string[]): readonly number[] {
+  const { text, starts, latest } = page
+  const isNarrowed =
+    latest !== undefined &&
+    latest.found.length < starts.length / 4 &&
+    holdsAll(longestFirst.join(" "), latest.terms)
+  const candidates = isNarrowed ? latest.found : scan(page, longestFirst[0])
+  const unchecked = isNarrowed ? longestFirst : longestFirst.slice(1)
+  const found =
+    unchecked.length === 0
+      ? candidates
+      : candidates.filter(at => holdsAll(text.slice(starts[at], starts[at + 1]), unchecked))
+  page.latest = { terms: longestFirst, found }
+  return found
+}
+
+/** In order and each once, however the positions come. */
+function atPositions<Item>(records: readonly Item[], positions: readonly number[]): Item[] {
+  const sorted = new Uint32Array(positions).sort()
+  const picked: Item[] = []
+  for (let index = 0, last = -1; index < positions.length; index++)
+    if (sorted[index] !== last) picked.push(records[(last = sorted[index])])
+  return picked
+}
+
 export function createTableSearch<Item extends Identified>(
-  textOf: (record: Item) => string
+  textOf: (record: Item) => string,
+  prepareMore?: (records: readonly Item[]) => unknown
 ): TableSearch<Item> {
-  // One text a page lets the engine's own search skip the records that don't match.
-  const foldedPage = cached((records: readonly Item[]) => {
+  const foldedPage = cached((records: readonly Item[]): FoldedPage => {
     const texts = records.map(record => fold(textOf(record)))
     let length = 0
-    return { text: texts.join("\n"), ends: texts.map(text => (length += text.length + 1)) }
+    const ends = texts.map(text => (length += text.length + 1))
+    return { text: texts.join("\n"), starts: [0].concat(ends) }
   })
   return {
-    find(table, query) {
-      const [longest, ...others] = searchTerms(query).sort((a, b) => b.length - a.length)
-      if (longest === undefined) return table.all().slice()
-      const matches: Item[] = []
-      for (const { records } of table.pages) {
-        const { text, ends } = foldedPage(records)
-        let index = 0
-        for (let at = text.indexOf(longest); at >= 0; at = text.indexOf(longest, ends[index++])) {
-          while (ends[index] <= at) index++
-          if (
-            others.length === 0 ||
-            holdsAll(text.slice(index > 0 ? ends[index - 1] : 0, ends[index]), others)
-          )
-            matches.push(records[index])
-        }
-      }
-      return matches
+    find(table, query, besides) {
+      const terms = searchTerms(query).sort((a, b) => b.length - a.length)
+      if (terms.length === 0) return table.all().slice()
+      return joinLists(
+        table.pages.map(({ records }) => {
+          const found = findInPage(foldedPage(records), terms)
+          return besides
+            ? atPositions(records, found.concat(besides(records)))
+            : found.map(at => records[at])
+        })
+      )
     },
     async prepare(table) {
       const pace = createPacer()
       for (const { records } of table.pages) {
         await pace()
         foldedPage(records)
+        prepareMore?.(records)
       }
     },
   }
