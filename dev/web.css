@@ -1,10 +1,12 @@
 /*
  * Screens and tabs that are out of view keep their layout, as on a phone, and aren't painted or
  * reached by the keyboard. Under `display: none` a list measures nothing and mounts every row.
+ * `visibility`, or a selector that tests an ancestor's style, would restyle everything inside.
  */
-[aria-hidden="true"]:is([style*="display: none"], [style*="z-index: -1"] > *) {
+div[aria-hidden="true"][style*="display: none"],
+div[style*="z-index: -1"]:has(> [aria-hidden="true"]) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* Keeps the keyboard's focus out of the closed drawer. */
