@@ -6,7 +6,7 @@ import { useShallow } from "zustand/react/shallow"
 import { useOpenModule } from "@/components/shell/modules"
 import { Card } from "@/components/ui/Card"
 import { Icon } from "@/components/ui/Icon"
-import { useShownMonth } from "@/hooks/finance/useShownMonth"
+import { showThisMonth } from "@/hooks/finance/useShownMonth"
 import { useCurrentDay } from "@/hooks/useNow"
 import { useRecords, useStoreState } from "@/hooks/useRecords"
 import { useDateFormat } from "@/hooks/useRegion"
@@ -23,14 +23,13 @@ export function MoneyCard(): ReactElement {
   const openModule = useOpenModule()
   const format = useDateFormat()
   const month = monthOf(useCurrentDay())
-  const [, showMonth] = useShownMonth()
   const firstMonth = useStoreState(state => state.firstMonth)
   const ledger = useRecords(useShallow(records => ledgerForMonth(records, firstMonth, month)))
   const { balance, income, expense } = monthTotals(ledger.transactions, month)
   const headline = headlineOf(monthBudget(ledger, month))
 
   function open(): void {
-    showMonth(month)
+    showThisMonth()
     openModule("Finance")
   }
 
@@ -41,7 +40,7 @@ export function MoneyCard(): ReactElement {
         <Icon icon={ChevronRight} color="muted-foreground" />
       </View>
       {headline && <BudgetBar name={headline.name} progress={headline} />}
-      {!headline && income > 0 && expense > 0n && (
+      {!headline && income > 0 && expense > 0 && (
         <FigureRow>
           <Figure label="In" value={income} className="text-green-ink" />
           <Figure label="Out" value={expense} />

@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { Pressable } from "react-native"
 
 import { useColors, useHue, type ColorToken } from "@/hooks/useColors"
+import { useStableHandler } from "@/hooks/useStableHandler"
 
 import { classes } from "./classes"
 import { Icon } from "./Icon"
@@ -28,6 +29,7 @@ export function Button({
   className,
   onPress,
 }: Props): ReactElement {
+  const press = useStableHandler(onPress)
   const colors = useColors()
   const hue = useHue()
   const ink: ColorToken =
@@ -44,7 +46,7 @@ export function Button({
         className
       )}
       style={variant === "tinted" && { backgroundColor: colors[`${hue}-wash`] }}
-      onPress={() => onPress()}
+      onPress={press}
     >
       {icon && <Icon icon={icon} size={18} color={ink} />}
       <Text variant="strong" className="shrink text-center" style={{ color: colors[ink] }}>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react"
 import { Pressable, ScrollView, View } from "react-native"
 
 import { useColors, useHue, type ColorToken } from "@/hooks/useColors"
+import { useStableHandler } from "@/hooks/useStableHandler"
 import type { Hue } from "@/lib/hues"
 
 import { Icon } from "./Icon"
@@ -29,6 +30,7 @@ export function Chip({
   selected = false,
   onPress,
 }: Props): ReactElement {
+  const press = useStableHandler(onPress)
   const colors = useColors()
   const hue = useHue(ownHue)
   const isChoice = role !== "button"
@@ -40,7 +42,7 @@ export function Chip({
       aria-label={spokenLabel}
       aria-checked={isChoice ? selected : undefined}
       className="min-h-11 min-w-11 max-w-full justify-center rounded-xl active:opacity-60"
-      onPress={() => onPress()}
+      onPress={press}
     >
       <View
         className="min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-xl border-[1.5px] px-2.5"

@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { Pressable } from "react-native"
 
 import { useColors, useHue, type ColorToken } from "@/hooks/useColors"
+import { useStableHandler } from "@/hooks/useStableHandler"
 
 import { classes } from "./classes"
 import { Icon } from "./Icon"
@@ -18,6 +19,7 @@ interface Props {
 }
 
 export function IconButton({ icon, label, color, disabled, isOn, onPress }: Props): ReactElement {
+  const press = useStableHandler(onPress)
   const colors = useColors()
   const hue = useHue()
   return (
@@ -31,7 +33,7 @@ export function IconButton({ icon, label, color, disabled, isOn, onPress }: Prop
         disabled && "opacity-35"
       )}
       style={isOn && { backgroundColor: colors[`${hue}-wash`] }}
-      onPress={() => onPress()}
+      onPress={press}
     >
       <Icon icon={icon} size={22} color={isOn ? `${hue}-ink` : color} />
     </Pressable>

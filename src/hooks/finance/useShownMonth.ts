@@ -13,6 +13,10 @@ export function useShownMonth(): [month: string, show: (month: string) => void] 
   return [month, chosen => choose(chosen === thisMonth ? null : chosen)]
 }
 
+export function showThisMonth(): void {
+  choose(null)
+}
+
 function choose(month: string | null): void {
   useChosenMonth.setState(month, true)
 }

@@ -21,7 +21,15 @@ export function useBodyInput(draft: NoteDraft, body: string): BodyInput {
   const [{ selection, isPlaced }, setCaret] = useState({ selection: caretAt(0), isPlaced: false })
   const current = { text: body, selection }
   const select = (placed: Selection): void => setCaret({ selection: placed, isPlaced: true })
-  const follow = (moved: Selection): void => setCaret({ selection: moved, isPlaced: false })
+
+  function follow(moved: Selection): void {
+    // A keystroke reports its caret twice: with the text, and then alone.
+    setCaret(caret =>
+      !caret.isPlaced && caret.selection.start === moved.start && caret.selection.end === moved.end
+        ? caret
+        : { selection: moved, isPlaced: false }
+    )
+  }
 
   function apply(edit: Edit): void {
     if (edit.text === body || draft.edit({ body: edit.text })) select(edit.selection)
