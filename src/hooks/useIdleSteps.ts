@@ -1,19 +1,21 @@
 import { useEffect, useEffectEvent } from "react"
 
-/** Runs each step once, in order, and each only when the app has nothing else to do. */
+/** Runs each step once, when the one before has finished and the app has nothing else to do. */
 export function useIdleSteps(steps: readonly (() => unknown)[]): void {
   const stepAt = useEffectEvent((index: number) => steps.at(index))
   useEffect(() => {
-    let request: number
+    let isMounted = true
     function runFrom(index: number): void {
-      request = requestIdleCallback(() => {
-        const step = stepAt(index)
+      requestIdleCallback(async () => {
+        const step = isMounted && stepAt(index)
         if (!step) return
+        await step()
         runFrom(index + 1)
-        step()
       })
     }
     runFrom(0)
-    return () => cancelIdleCallback(request)
+    return () => {
+      isMounted = false
+    }
   }, [])
 }

@@ -4,12 +4,22 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
 import { useForm } from "react-hook-form"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller"
+import { FadeInDown } from "react-native-reanimated"
 
 import { useIdleSteps } from "@/hooks/useIdleSteps"
+import { useRecordStore } from "@/hooks/useRecords"
+import { useCountry } from "@/hooks/useRegion"
+import { useServices } from "@/hooks/useServices"
+import { prepareReading } from "@/lib/capture/entry"
+import { categoryUses } from "@/lib/finance/categories"
 import { transactionFormSchema } from "@/lib/finance/transactionForm"
 import { spansOf } from "@/lib/markdown/reading"
 import { readRows } from "@/lib/markdown/rows"
 import { countryOf } from "@/lib/money/country"
+import { listNotes } from "@/lib/notes/list"
+import type { Records } from "@/lib/records/collections"
+import { isAllRead } from "@/lib/records/store"
+import { prepareSearch } from "@/lib/search/everything"
 
 import { pushedRoutes } from "./routes"
 
@@ -20,6 +30,7 @@ const FIRST_USES = [
   () => [useForm, zodResolver(transactionFormSchema(countryOf(null), {}))],
   () => [Gesture.Pan(), GestureDetector],
   () => [KeyboardAvoidingView, KeyboardAwareScrollView],
+  () => FadeInDown,
   () => BottomSheet,
   pushedRoutes.Notes,
   pushedRoutes.NoteEditor,
@@ -28,9 +39,27 @@ const FIRST_USES = [
 ]
 
 /**
- * A module runs at its first use, and a tab is drawn at its first opening. Doing both while Home
- * stands idle keeps that work out of the first taps.
+ * A module runs at its first use, a tab is drawn at its first opening, and records are sorted and
+ * folded at the first question. Doing all that while Home stands idle keeps it out of the first taps.
  */
 export function useWarmUp(tabs: BottomTabBarProps["navigation"]): void {
-  useIdleSteps([() => tabs.preload("Tasks"), () => tabs.preload("Finance"), ...FIRST_USES])
+  const store = useRecordStore()
+  const { clock } = useServices()
+  const countryCode = useCountry().code
+
+  const onceRead = (work: (records: Records) => unknown) => async () => {
+    await store.whenRead()
+    const state = store.state.getState()
+    if (isAllRead(state)) await work(state.records)
+  }
+
+  useIdleSteps([
+    () => tabs.preload("Tasks"),
+    () => tabs.preload("Finance"),
+    ...FIRST_USES,
+    onceRead(({ notes }) => listNotes(notes, "")),
+    onceRead(({ transactions }) => categoryUses(transactions)),
+    onceRead(ledger => prepareReading({ ledger, now: clock.now(), countryCode })),
+    onceRead(records => prepareSearch(records)),
+  ])
 }
