@@ -3,13 +3,14 @@ import type { ReactElement } from "react"
 import { Amount } from "@/components/ui/Amount"
 import { List } from "@/components/ui/List"
 import { SectionHeading } from "@/components/ui/SectionHeading"
+import { useGrowingLimit } from "@/hooks/useGrowingLimit"
 import { useDateFormat } from "@/hooks/useRegion"
-import { withDayHeadings } from "@/lib/finance/dayList"
+import { useScrollReset } from "@/hooks/useScrollReset"
+import { FIRST_DAYS, latestDays, withDayHeadings } from "@/lib/finance/dayList"
 import { totalsOf } from "@/lib/finance/totals"
 import type { Transaction } from "@/lib/records/schemas/finance"
 
 import { TransactionRow } from "./TransactionRow"
-import { useScrollReset } from "@/hooks/useScrollReset"
 
 interface Props {
   entries: readonly Transaction[]
@@ -22,10 +23,13 @@ interface Props {
 export function TransactionList({ entries, subject, header, whenEmpty }: Props): ReactElement {
   const format = useDateFormat()
   const scrolling = useScrollReset(subject)
+  const [days, grow] = useGrowingLimit(subject, FIRST_DAYS)
+  const listed = latestDays(entries, days)
   return (
     <List
       {...scrolling}
-      data={withDayHeadings(entries)}
+      data={withDayHeadings(listed)}
+      onEndReached={listed.length < entries.length ? grow : undefined}
       getItemType={item => (item.type === "day" ? "day" : "entry")}
       ListHeaderComponent={header}
       ListEmptyComponent={whenEmpty}

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react"
-import { Keyboard } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { List } from "@/components/ui/List"
@@ -29,7 +28,8 @@ export function ResultList({
   groups,
   narrowTo,
   showMore,
-}: Search & { query: string }): ReactElement {
+  whenEmpty,
+}: Search & { query: string; whenEmpty: ReactElement }): ReactElement {
   const scrollReset = useScrollReset(`${scope}/${query}`)
 
   function renderLine({ item }: { item: Line }): ReactElement {
@@ -55,7 +55,7 @@ export function ResultList({
         {...scrollReset}
         data={groups.flatMap(group => linesOf(group, scope))}
         getItemType={line => ("hit" in line ? line.hit.group : "heading")}
-        onScrollBeginDrag={Keyboard.dismiss}
+        ListEmptyComponent={whenEmpty}
         renderItem={renderLine}
         onEndReached={showMore}
       />

@@ -4,7 +4,6 @@ import type { ReactElement } from "react"
 import { ActivityIndicator } from "react-native"
 
 import { EmptyState } from "@/components/ui/EmptyState"
-import { Scroll } from "@/components/ui/Scroll"
 import { useSearch } from "@/hooks/search/useSearch"
 import { useColors } from "@/hooks/useColors"
 
@@ -13,17 +12,14 @@ import { ResultList } from "./ResultList"
 
 export function SearchResults({ query }: { query: string }): ReactElement {
   const search = useSearch(query)
-  if (search.groups.length === 0) {
-    return (
-      <Scroll>
-        <NoResults query={query} isReady={search.isReady} />
-      </Scroll>
-    )
-  }
   return (
     <>
       <GroupChips {...search} />
-      <ResultList {...search} query={query} />
+      <ResultList
+        {...search}
+        query={query}
+        whenEmpty={<NoResults query={query} isReady={search.isReady} />}
+      />
     </>
   )
 }

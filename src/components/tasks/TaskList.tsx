@@ -5,6 +5,7 @@ import { FoldHeading } from "@/components/ui/FoldHeading"
 import { List } from "@/components/ui/List"
 import { SectionHeading } from "@/components/ui/SectionHeading"
 import { Text } from "@/components/ui/Text"
+import { useGrowingLimit } from "@/hooks/useGrowingLimit"
 import { useNow } from "@/hooks/useNow"
 import { useRecords } from "@/hooks/useRecords"
 import type { Task } from "@/lib/records/schemas/task"
@@ -28,10 +29,11 @@ export function TaskList({ whenEmpty }: { whenEmpty: ReactElement }): ReactEleme
   )
   const expectsRing = useRecords(({ reminders }) => hasUpcomingTaskReminder(reminders))
   const [isDoneOpen, setIsDoneOpen] = useState(false)
+  const [limit, grow] = useGrowingLimit("tasks")
   const lines = taskGroupNames
     .filter(group => groups[group].length > 0)
     .flatMap((group): Line[] => {
-      const shown = group === "Done" && !isDoneOpen ? [] : groups[group]
+      const shown = group === "Done" && !isDoneOpen ? [] : groups[group].slice(0, limit)
       return [{ id: group, group }, ...shown.map(task => ({ id: task.id, group, task }))]
     })
 
@@ -57,7 +59,8 @@ export function TaskList({ whenEmpty }: { whenEmpty: ReactElement }): ReactEleme
 
   return (
     <List
-      data={lines}
+      data={lines.slice(0, limit)}
+      onEndReached={lines.length > limit ? grow : undefined}
       getItemType={line => (line.task ? "task" : "heading")}
       renderItem={renderLine}
       keyboardDismissMode="on-drag"

@@ -11,6 +11,8 @@ const STAY_AT_OFFSET = { disabled: true }
 const FIRST_DRAW = { initialDrawBatchSize: 16 }
 // Rows out of view cost as much as those in it, so most wait until the list is scrolled.
 const DRAW_DISTANCE = { atRest: 40, scrolled: 250 }
+// A list that grows at its end does so before a fling gets there.
+const SCREENS_AHEAD = 1.5
 
 /** A long list that draws only the rows in view. */
 export function List<Item extends { id: string }>({
@@ -27,6 +29,7 @@ export function List<Item extends { id: string }>({
       overrideProps={FIRST_DRAW}
       drawDistance={wasScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atRest}
       onScrollBeginDrag={Keyboard.dismiss}
+      onEndReachedThreshold={SCREENS_AHEAD}
       {...props}
       onScroll={event => {
         if (event.nativeEvent.contentOffset.y > 0) setWasScrolled(true)

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react"
 
+import { useGrowingLimit } from "@/hooks/useGrowingLimit"
 import { useRecords, useRecordStore } from "@/hooks/useRecords"
 import {
   prepareSearch,
@@ -23,9 +24,8 @@ export function useSearch(query: string): Search {
   const store = useRecordStore()
   const records = useRecords(all => all)
   const [isReady, setIsReady] = useState(false)
-  const [paged, setPaged] = useState({ query, limit: FIRST_PAGE })
+  const [limit, grow] = useGrowingLimit(query, FIRST_PAGE)
   const [chosen, narrowTo] = useState<GroupName>()
-  const limit = paged.query === query ? paged.limit : FIRST_PAGE
 
   useEffect(() => void prepareSearch(store.records()).then(() => setIsReady(true)), [store])
 
@@ -37,7 +37,7 @@ export function useSearch(query: string): Search {
     scope: whole?.name,
     narrowTo,
     showMore() {
-      if (whole?.hits.length === limit) setPaged({ query, limit: limit * 2 })
+      if (whole?.hits.length === limit) grow()
     },
   }
 }

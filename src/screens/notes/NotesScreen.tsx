@@ -14,6 +14,7 @@ import { IconButton } from "@/components/ui/IconButton"
 import { List } from "@/components/ui/List"
 import { Screen } from "@/components/ui/Screen"
 import { useListedNotes } from "@/hooks/notes/useListedNotes"
+import { useGrowingLimit } from "@/hooks/useGrowingLimit"
 import { useRecords } from "@/hooks/useRecords"
 import { useScrollReset } from "@/hooks/useScrollReset"
 import { newId } from "@/lib/ids"
@@ -29,7 +30,10 @@ export function NotesScreen({ route }: Props): ReactElement {
   const folderId = folder?.id
   const [query, setQuery] = useState("")
   const sought = useDeferredValue(query)
-  const scroll = useScrollReset(`${folderId} ${sought}`)
+  const subject = `${folderId} ${sought}`
+  const scroll = useScrollReset(subject)
+  const [limit, grow] = useGrowingLimit(subject)
+  const listed = listNotes(notes, sought, folderId)
 
   const show = (id?: string): void => navigation.navigate("Notes", { folderId: id })
 
@@ -59,7 +63,8 @@ export function NotesScreen({ route }: Props): ReactElement {
       <FolderFilter folderId={folderId} onChange={show} />
       <List
         {...scroll}
-        data={listNotes(notes, sought, folderId)}
+        data={listed.slice(0, limit)}
+        onEndReached={listed.length > limit ? grow : undefined}
         renderItem={({ item }) => <NoteRow note={item} actions={actions} />}
         ListEmptyComponent={
           <NoNotes
