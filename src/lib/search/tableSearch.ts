@@ -53,11 +53,12 @@ function findInPage(page: FoldedPage, longestFirst: readonly string[]): readonly
 
 /** In order and each once, however the positions come. */
 function atPositions<Item>(records: readonly Item[], positions: readonly number[]): Item[] {
-  const sorted = new Uint32Array(positions).sort()
-  const picked: Item[] = []
-  for (let index = 0, last = -1; index < positions.length; index++)
-    if (sorted[index] !== last) picked.push(records[(last = sorted[index])])
-  return picked
+  const slots = new Array<Item>(records.length)
+  for (let index = positions.length - 1; index >= 0; index--) {
+    const at = positions[index]
+    slots[at] = records[at]
+  }
+  return slots.filter(Boolean)
 }
 
 export function createTableSearch<Item extends Identified>(

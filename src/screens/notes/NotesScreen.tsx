@@ -33,7 +33,6 @@ export function NotesScreen({ route }: Props): ReactElement {
   const subject = `${folderId} ${sought}`
   const scroll = useScrollReset(subject)
   const [limit, grow] = useGrowingLimit(subject)
-  const listed = listNotes(notes, sought, folderId)
 
   const show = (id?: string): void => navigation.navigate("Notes", { folderId: id })
 
@@ -44,6 +43,9 @@ export function NotesScreen({ route }: Props): ReactElement {
   }
 
   useEffect(() => void noteSearch.prepare(notes), [notes])
+
+  const listed = listNotes(notes, sought, folderId)
+  const shown = listed.slice(0, limit)
 
   return (
     <Screen
@@ -63,7 +65,7 @@ export function NotesScreen({ route }: Props): ReactElement {
       <FolderFilter folderId={folderId} onChange={show} />
       <List
         {...scroll}
-        data={listed.slice(0, limit)}
+        data={shown}
         onEndReached={listed.length > limit ? grow : undefined}
         renderItem={({ item }) => <NoteRow note={item} actions={actions} />}
         ListEmptyComponent={
