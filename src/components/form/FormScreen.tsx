@@ -32,7 +32,7 @@ export function FormScreen({ mainAction, scrollRef, children, ...screen }: Props
         <View className="gap-4 px-4 pb-6 pt-1">{children}</View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View className="bg-background px-4 pb-3 pt-2">
+        <View className="border-t border-border bg-background px-4 pb-3 pt-2.5">
           <RaisedButton {...mainAction} />
         </View>
       </KeyboardStickyView>

@@ -90,7 +90,7 @@ export function NoteEditorScreen({ route }: Props): ReactElement | null {
           value={text.title}
           enterKeyHint="next"
           submitBehavior="submit"
-          className="min-h-11 font-semibold text-[20px]"
+          className="min-h-11 font-semibold text-[20px] web:text-ellipsis"
           onChangeText={title => draft.edit({ title })}
           onSubmitEditing={() => fieldRef.current?.focus()}
         />
