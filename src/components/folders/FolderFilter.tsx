@@ -1,5 +1,5 @@
 import FolderIcon from "lucide-react-native/icons/folder"
-import { useEffect, useRef, useState, type ReactElement } from "react"
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from "react"
 import { ScrollView, View } from "react-native"
 
 import { Chip } from "@/components/ui/Chip"
@@ -8,6 +8,8 @@ import { listFolders } from "@/lib/folders/list"
 
 /** How much of the chips before the chosen one stays in view. */
 const LEAD = 96
+/** Enough to fill a phone's width. The rest are drawn once the screen is up. */
+const FIRST_CHIPS = 5
 
 interface Props {
   folderId?: string
@@ -17,6 +19,7 @@ interface Props {
 /** One scrolling line of chips that narrows the list to a folder; nothing if there are none. */
 export function FolderFilter({ folderId, onChange }: Props): ReactElement | null {
   const folders = listFolders(useRecords(records => records.folders))
+  const drawn = useDeferredValue(Infinity, FIRST_CHIPS)
   const scroller = useRef<ScrollView>(null)
   const [lefts, setLefts] = useState<Record<string, number>>({})
   const left = (folderId && lefts[folderId]) || 0
@@ -34,7 +37,7 @@ export function FolderFilter({ folderId, onChange }: Props): ReactElement | null
         contentContainerClassName="gap-1.5 px-4"
       >
         <Chip role="radio" label="All" selected={!folderId} onPress={onChange} />
-        {folders.map(({ id, name, hue }) => (
+        {folders.slice(0, drawn).map(({ id, name, hue }) => (
           <View
             key={id}
             className="max-w-52"
