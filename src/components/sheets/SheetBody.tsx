@@ -38,7 +38,13 @@ export function SheetBody({ title, message, icon, hue, children, onClose }: Prop
     <View role="dialog" aria-label={title} className="gap-3">
       <View className="min-h-11 flex-row items-center gap-3">
         {icon && <IconBadge icon={icon} hue={hue} />}
-        <Text ref={heading} role="heading" variant="title" numberOfLines={3} className="min-w-0 flex-1">
+        <Text
+          ref={heading}
+          role="heading"
+          variant="title"
+          numberOfLines={3}
+          className="min-w-0 flex-1"
+        >
           {title}
         </Text>
         {onClose && (

@@ -13,9 +13,9 @@ import { buildStatement } from "@/lib/reports/statement"
 import { bank, entry, ownCategory, transfer } from "../../../../test/support/finance"
 import { openTestStore, putAll } from "../../../../test/support/records"
 import { importStatement } from "./commit"
-import { payeesToSort, planImport } from "./plan"
+import { payeesToSort, planSteps } from "./plan"
 import { openStatement } from "./source"
-import { atOnce } from "./steps"
+import { inSlices } from "./steps"
 import { suggestTarget } from "./target"
 
 const open = text => openStatement(Buffer.from(text), { decimals: 2, positiveIs: "in" })
@@ -34,7 +34,8 @@ async function phoneWith(entries = [], accounts = [bank, { ...bank, id: "card", 
   return {
     ...phone,
     all,
-    plan: async text => planImport(store.records(), await open(text), BANK),
+    plan: async text =>
+      inSlices(planSteps(store.records(), await open(text), BANK), ignoreProgress),
     editAll: fields =>
       store.commit(
         putAll(
@@ -185,7 +186,7 @@ test("categories come from the file, earlier entries, or the owner's pick for a 
     2027-03-05,TESCO 2002,-5,
     2027-03-06,Tesco 3003,6,
     2027-03-07,Gym,-7,Sport`
-  const payees = atOnce(payeesToSort(await plan(file)))
+  const payees = await inSlices(payeesToSort(await plan(file)), ignoreProgress)
   expect(payees.map(({ lines }) => lines.length)).toEqual([2, 1])
   const added = await bring(file, BANK, {
     categories: { [payees[0].id]: "groceries" },

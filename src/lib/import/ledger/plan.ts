@@ -7,7 +7,7 @@ import { createCategoryFinder } from "./categories"
 import { placeRows, typeOf, type Line, type Placement } from "./lines"
 import { findOtherHalves, matchLines } from "./matching"
 import type { Source } from "./source"
-import { atOnce, each, grouped, type Steps } from "./steps"
+import { each, grouped, type Steps } from "./steps"
 
 /** A statement held against the ledger. */
 export interface Plan {
@@ -32,10 +32,6 @@ export function* planSteps(ledger: Ledger, source: Source, placement: Placement)
   yield* matchLines(lines, ledger.transactions.all(), source.isOwn)
   yield* findOtherHalves(lines, ledger.transactions.all())
   return { ledger, lines, accounts, suggestCategory: createCategoryFinder(ledger, source) }
-}
-
-export function planImport(ledger: Ledger, source: Source, placement: Placement): Plan {
-  return atOnce(planSteps(ledger, source, placement))
 }
 
 export function isTicked(line: Line, { ticked }: Picks): boolean {

@@ -35,10 +35,3 @@ export async function inSlices<Result>(
     share = step.value ?? share
   }
 }
-
-export function atOnce<Result>(steps: Steps<Result>): Result {
-  for (;;) {
-    const step = steps.next()
-    if (step.done) return step.value
-  }
-}
