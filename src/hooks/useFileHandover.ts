@@ -1,9 +1,11 @@
+import { UserFacingError } from "@/lib/errors"
+import { Cancelled } from "@/lib/progress"
 import type { NamedFile } from "@/lib/services/files"
 
+import { useLocks } from "./locks/useLocks"
 import { showNotice } from "./notices"
-import { useAttempt } from "./useAttempt"
+import { useAttempt, type Attempt } from "./useAttempt"
 import { useServices } from "./useServices"
-import { Cancelled } from "@/lib/progress"
 
 export interface FileHandover {
   /** Says only whether the share sheet opened: the system doesn't tell if anything was sent. */
@@ -14,11 +16,17 @@ export interface FileHandover {
 
 export function useFileHandover(): FileHandover {
   const { sharing } = useServices()
+  const locks = useLocks()
   const attempt = useAttempt()
+  const handOver: Attempt = (work, whenFailed) =>
+    attempt(() => {
+      if (locks.isOwnerPresent()) return work()
+      throw new UserFacingError("You left Pocketfold before the file was ready. Try again.")
+    }, whenFailed)
   return {
-    share: file => attempt(() => sharing.shareFile(file), "Couldn’t open the share sheet."),
+    share: file => handOver(() => sharing.shareFile(file), "Couldn’t open the share sheet."),
     save: file =>
-      attempt(async () => {
+      handOver(async () => {
         const name = await sharing.saveToDevice(file)
         if (name === null) throw new Cancelled()
         showNotice(`Saved as ${name}`)

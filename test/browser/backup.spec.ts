@@ -87,24 +87,34 @@ test("everything returns after a reinstall @check-11", async ({ app }) => {
   )
 })
 
-test("a backup that ends behind the lock opens no share sheet over it", async ({ app, page }) => {
-  await app.loadSample()
-  await app.seed({ settings: { appLock: true } })
-  await app.enterPin()
-  await page.evaluate(() =>
-    new MutationObserver((_, observer) => {
-      if (!document.querySelector('[aria-label="Backing up"]')) return
-      observer.disconnect()
-      window.pocketfold.run("leaveFor", 61_000)
-    }).observe(document.body, { childList: true, subtree: true })
-  )
-  await makeSealedBackup(app)
-  await expect(app.heading("Pocketfold is locked")).toBeVisible()
-  await expect(page.getByText("Your backup is ready")).toBeAttached()
-  await app.enterPin()
-  await expect(app.button("Save to device")).toBeVisible()
-  await expect(app.systemCard("Share sheet")).toHaveCount(0)
-})
+for (const [when, returnsAtOnce] of [
+  ["behind the lock", true],
+  ["in the background", false],
+]) {
+  test(`a backup that ends ${when} opens no share sheet`, async ({ app, page }) => {
+    await app.loadSample()
+    await app.seed({ settings: { appLock: true } })
+    await app.enterPin()
+    await page.evaluate(
+      returns =>
+        new MutationObserver((_, observer) => {
+          if (!document.querySelector('[aria-label="Backing up"]')) return
+          observer.disconnect()
+          window.pocketfold.run("setPresence", "background")
+          window.pocketfold.run("moveClock", 61_000)
+          if (returns) window.pocketfold.run("setPresence", "active")
+        }).observe(document.body, { childList: true, subtree: true }),
+      returnsAtOnce
+    )
+    await makeSealedBackup(app)
+    await expect(page.getByText("Your backup is ready")).toBeAttached()
+    await app.run("setPresence", "active")
+    await expect(app.heading("Pocketfold is locked")).toBeVisible()
+    await app.enterPin()
+    await expect(app.button("Save to device")).toBeVisible()
+    await expect(app.systemCard("Share sheet")).toHaveCount(0)
+  })
+}
 
 test("a bad file or a cancelled restore changes nothing", async ({ app }) => {
   const text = await savePlainBackup(app)

@@ -65,8 +65,7 @@ export function useBackUp(): () => void {
     )
     services.telemetry.track("backup.made")
     void openSheet(close => <HandoverSheet backup={backup} onClose={close} />)
-    // The system would draw its sheet above the lock screen.
-    if (locks.state.getState().isAdmitted) await handover.share(backup.file)
+    if (locks.isOwnerPresent()) await handover.share(backup.file)
   }
 
   return useSingleRun(() =>

@@ -48,8 +48,8 @@ export function useDocumentAccess(): DocumentAccess {
         ? write(ignoreProgress)
         : withProgress("Decrypting the document", write))
       // Work that resumes after time away may be in front of someone else.
-      const now = locks.state.getState()
-      if (now.isAdmitted && now.keyDrops === keyDrops) await handOver(copy)
+      if (locks.isOwnerPresent() && locks.state.getState().keyDrops === keyDrops)
+        await handOver(copy)
       else await discardFile(services.files, copy.path)
     }, "Couldn’t open the document. Try again.")
   }

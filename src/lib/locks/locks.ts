@@ -25,6 +25,8 @@ export interface Locks {
   state: Omit<StoreApi<LockState>, "setState">
   gatekeeper: Gatekeeper
   admit(): void
+  /** In front and unlocked. A system sheet opened at any other time would sit above the lock. */
+  isOwnerPresent(): boolean
   /** Makes whatever holds a key or decrypted text let go of it, and withdraws the undo. */
   dropKeys(): void
   onKeysDropped(listener: () => void): Unsubscribe
@@ -90,6 +92,7 @@ export function createLocks(
     state,
     gatekeeper: createGatekeeper(services),
     admit,
+    isOwnerPresent: () => state.getState().isAdmitted && !state.getState().isAway,
     dropKeys,
     setPresence,
     onKeysDropped: listener =>
