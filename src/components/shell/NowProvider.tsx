@@ -2,9 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from "react"
 
 import { NowContext, TodayContext } from "@/hooks/useNow"
 import { useServices } from "@/hooks/useServices"
-import { dayOf } from "@/lib/dates/days"
-
-const MINUTE_MS = 60_000
+import { dayOf, MINUTE_MS } from "@/lib/dates/days"
 
 export function NowProvider({ children }: { children: ReactNode }): ReactElement {
   const { clock } = useServices()

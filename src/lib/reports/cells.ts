@@ -1,10 +1,10 @@
+import { DAY_MS } from "@/lib/dates/days"
 import type { CellObject } from "xlsx"
 
 import type { Money } from "@/lib/money/amount"
 import { toDecimalString } from "@/lib/money/format"
 import { startOf } from "@/lib/text"
 
-const DAY_MS = 86_400_000
 const SERIAL_OF_1970 = 25_569
 // The built-in short date, which a spreadsheet shows in its own regional order.
 const SHORT_DATE = "m/d/yy"

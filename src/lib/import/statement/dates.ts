@@ -1,3 +1,4 @@
+import { DAY_MS } from "@/lib/dates/days"
 import { toAsciiDigits } from "@/lib/money/numerals"
 import { fold } from "@/lib/search/fold"
 
@@ -30,7 +31,6 @@ const DAY_WITH_COLONS = /^(\d{4}):(\d\d):/
 const COMPACT = /^(\d{8})(?:[T ]?\d{6}(?:[.[].*)?)?$/
 const DAYS_IN_MONTH = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31]
 const SERIAL_OF_1970 = 25569
-const DAY_MS = 86_400_000
 
 /** The day stays as written: no time or zone beside it moves it. */
 export function withoutTime(cell: string): string {
